@@ -1,0 +1,87 @@
+import type { Bounds, Camera, Point, Size } from '@inkhall/core/geometry/types';
+import type { DocumentItem } from '@inkhall/core/protocol/boardItems';
+import type { Scene } from '@inkhall/core/scene/Scene';
+import type { SharedValue } from 'react-native-reanimated';
+import type { StoreApi } from 'zustand';
+import type { Subscribable } from '../../shared/utils/emitter';
+
+export interface CanvasPointer {
+  /** In points from the top-left corner of the canvas. */
+  screenPoint: Point;
+  worldPoint: Point;
+  /** From 0 to 1 for a stylus; 0.5 otherwise. */
+  pressure: number;
+  isStylus: boolean;
+  timestampMs: number;
+}
+
+/** Receives one pointer at a time on the JavaScript thread. A second finger cancels it and moves the camera. */
+export interface PointerHandler {
+  onPointerDown(pointer: CanvasPointer): void;
+  onPointerMove(pointer: CanvasPointer): void;
+  onPointerUp(pointer: CanvasPointer): void;
+  onPointerCancel(): void;
+}
+
+/** Distances in points from the canvas edges. */
+export interface Insets {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+export interface FitOptions {
+  insets?: Partial<Insets>;
+  maxZoom?: number;
+  /** 0 moves the camera without animation. */
+  durationMs?: number;
+}
+
+/** Supplies the local image files that tiles draw for document items. */
+export interface DocumentImageSource {
+  /** Returns the best file on disk for `pixelWidth`, or null, and downloads a better one in the background. */
+  getImageUri(item: DocumentItem, pixelWidth: number): string | null;
+}
+
+export interface CanvasState {
+  size: Size;
+  /** The camera when it last came to rest. */
+  settledCamera: Camera;
+  isCameraMoving: boolean;
+}
+
+/** The camera, input and scene of one open project. */
+export interface CanvasController {
+  /** Mirrors the session's items. */
+  scene: Scene;
+  /** Emits the ids of changed and removed items, after `scene` holds the change. */
+  sceneChanges: Subscribable<string[]>;
+  state: StoreApi<CanvasState>;
+  /** For animated styles. Other code calls `getCamera`. */
+  cameraValue: SharedValue<Camera>;
+  getCamera(): Camera;
+  /** Emits for every frame that moves the camera. `isManual` marks the user's pan, pinch and zoom commands. */
+  cameraChanges: Subscribable<{ camera: Camera; isManual: boolean }>;
+  getVisibleBounds(): Bounds;
+  toWorldPoint(screenPoint: Point): Point;
+  toScreenPoint(worldPoint: Point): Point;
+  moveCamera(camera: Camera, durationMs: number): void;
+  fitBounds(bounds: Bounds, options?: FitOptions): void;
+  /** The user's Fit command. */
+  fitContent(): void;
+  /** Routes pointers to `handler` until the returned function is called. With no handler, one finger pans and a double tap fits. */
+  pushPointerHandler(handler: PointerHandler): () => void;
+  /** Makes the pointer that is down pan the camera from where it went down, with momentum. Its handler gets no further event. */
+  startPointerPan(): void;
+  /** Emits the world position of the first pointer, whichever handler receives it. */
+  pointerPositions: Subscribable<Point>;
+  /** Leaves these items out of the tiles while an overlay draws them. */
+  setHiddenItemIds(itemIds: ReadonlySet<string>): void;
+  /** Calls `callback` in the React commit in which the tiles show every change so far, so an overlay can end without flicker. */
+  runAfterTileUpdate(callback: () => void): void;
+  setDocumentImageSource(source: DocumentImageSource): void;
+  /** Rebuilds the tiles under these items, for example after an image download. */
+  redrawItems(itemIds: string[]): void;
+  dispose(): void;
+}

@@ -1,0 +1,17 @@
+import { useStore, type StoreApi } from 'zustand';
+import { createRequiredContext } from '../hooks/createRequiredContext';
+
+export interface DeviceState {
+  /** Whether any network is attached. The server may still be unreachable. */
+  hasNetwork: boolean;
+  isForeground: boolean;
+}
+
+export type DeviceStateStore = StoreApi<DeviceState>;
+
+export const [DeviceStateProvider, useDeviceStateStore] =
+  createRequiredContext<DeviceStateStore>('DeviceState');
+
+export function useHasNetwork(): boolean {
+  return useStore(useDeviceStateStore(), state => state.hasNetwork);
+}
