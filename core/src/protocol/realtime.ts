@@ -1,24 +1,44 @@
 import { z } from 'zod';
 import { canvasItemSchema } from './items';
+import { MAX_COORDINATE } from './limits';
 import { projectSchema, roleSchema } from './projects';
 import { idSchema, revisionSchema } from './scalars';
 
 export const CLOSE_CODE_SESSION_ENDED = 4401;
 export const CLOSE_CODE_ACCESS_LOST = 4404;
 
-export const MAX_PRESENCE_EVENTS_PER_SECOND = 15;
+const MAX_PRESENCE_EVENTS_PER_SECOND = 15;
+export const MIN_PRESENCE_INTERVAL_MS = Math.ceil(1000 / MAX_PRESENCE_EVENTS_PER_SECOND);
 export const IDLE_PRESENCE_INTERVAL_MS = 4_000;
 export const PRESENCE_TIMEOUT_MS = 10_000;
 
+/** Bounds the strings that the server relays to a whole room. */
+const MAX_RELAYED_STRING_LENGTH = 64;
+const relayedStringSchema = z.string().max(MAX_RELAYED_STRING_LENGTH);
+
+/** A screen at the edge of the world also shows points beyond MAX_COORDINATE. */
+const MAX_POINTER_COORDINATE = 2 * MAX_COORDINATE;
+const coordinateSchema = z.number().min(-MAX_POINTER_COORDINATE).max(MAX_POINTER_COORDINATE);
+
 /** `x` and `y` are the centre in world units; `width` and `height` are the canvas size in points. */
 const viewportSchema = z.object({
-  x: z.number(),
-  y: z.number(),
+  x: coordinateSchema,
+  y: coordinateSchema,
   zoom: z.number().positive(),
   width: z.number().positive().nullish(),
   height: z.number().positive().nullish(),
 });
 export type Viewport = z.infer<typeof viewportSchema>;
+
+export function isSameViewport(left: Viewport, right: Viewport): boolean {
+  return (
+    left.x === right.x &&
+    left.y === right.y &&
+    left.zoom === right.zoom &&
+    left.width === right.width &&
+    left.height === right.height
+  );
+}
 
 /** The sender's identity, which only the server sets. */
 const peerSchema = z.object({
@@ -29,7 +49,12 @@ const peerSchema = z.object({
 });
 export type Peer = z.infer<typeof peerSchema>;
 
-const cursorSchema = z.object({ x: z.number(), y: z.number(), viewport: viewportSchema });
+const cursorSchema = z.object({
+  x: coordinateSchema,
+  y: coordinateSchema,
+  viewport: viewportSchema,
+});
+export type Cursor = z.infer<typeof cursorSchema>;
 
 const presenceEventSchema = z.object({
   ...peerSchema.shape,
@@ -42,22 +67,31 @@ const presenceEventSchema = z.object({
 });
 export type PresenceEvent = z.infer<typeof presenceEventSchema>;
 
+/**
+ * Stands for a PresenceEvent in which only `x` and `y` changed, at a fifteenth of its size.
+ * The server sends moves only to a client that has sent `enable_cursor_moves`.
+ */
+const cursorMoveSchema = z.tuple([z.string(), coordinateSchema, coordinateSchema]);
+export type CursorMove = [connectionId: string, x: number, y: number];
+
 const strokePreviewSchema = z.object({
   type: z.literal('stroke_preview'),
   itemId: idSchema,
-  color: z.string(),
+  color: relayedStringSchema,
   width: z.number().positive(),
   opacity: z.number().nullish(),
   isLaser: z.boolean().nullish(),
   startIndex: z.int().nonnegative(),
-  points: z.array(z.tuple([z.number(), z.number(), z.number()])),
+  points: z.array(z.tuple([coordinateSchema, coordinateSchema, z.number()])),
 });
+export type StrokePreviewMessage = z.infer<typeof strokePreviewSchema>;
 
 const strokeCancelSchema = z.object({ type: z.literal('stroke_cancel'), itemId: idSchema });
 
 export const clientMessageSchema = z.discriminatedUnion('type', [
   cursorSchema.extend({ type: z.literal('presence') }),
-  z.object({ type: z.literal('follow'), connectionId: z.string().nullable() }),
+  z.object({ type: z.literal('enable_cursor_moves') }),
+  z.object({ type: z.literal('follow'), connectionId: relayedStringSchema.nullable() }),
   strokePreviewSchema,
   strokeCancelSchema,
   z.object({ type: z.literal('present_start') }),
@@ -76,7 +110,11 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
     presence: z.array(presenceEventSchema),
     presenter: peerSchema.nullable(),
   }),
-  z.object({ type: z.literal('presence'), events: z.array(presenceEventSchema) }),
+  z.object({
+    type: z.literal('presence'),
+    events: z.array(presenceEventSchema),
+    moves: z.array(cursorMoveSchema).nullish(),
+  }),
   z.object({ type: z.literal('peer_left'), connectionId: z.string() }),
   strokePreviewSchema.extend(peerSchema.shape),
   strokeCancelSchema.extend(peerSchema.shape),
