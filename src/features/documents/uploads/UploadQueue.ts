@@ -1,0 +1,134 @@
+import { findExtensionByMimeType } from '@inkhall/core/documents/documentTypes';
+import type { DocumentAsset } from '@inkhall/core/protocol/assets';
+import type { ItemPatch } from '@inkhall/core/protocol/ops';
+import pLimit from 'p-limit';
+import { createStore } from 'zustand';
+import type { Account } from '../../../shared/api/account';
+import { getErrorStatus } from '../../../shared/api/ApiError';
+import type { Logger } from '../../../shared/logging/logger';
+import type { PlatformServices } from '../../../shared/platform/types';
+import type { SyncEngine } from '../../sync/types';
+import { getOriginalFile } from '../api/assetFiles';
+import { uploadAsset } from '../api/uploadAsset';
+import type { FileCache } from '../cache/FileCache';
+
+export interface UploadTask {
+  projectId: string;
+  itemId: string;
+  assetId: string;
+  fileName: string;
+  mimeType: string;
+}
+
+export type UploadStatus =
+  | { uploadState: 'uploading'; progress: number }
+  | { uploadState: 'failed'; httpStatus: number | null }
+  | { uploadState: 'done'; asset: DocumentAsset };
+
+interface UploadQueueOptions {
+  account: Account;
+  platform: PlatformServices;
+  syncEngine: SyncEngine;
+  fileCache: FileCache;
+  logger: Logger;
+  /** Holds a copy of each picked file until the server has it, so that Retry survives a restart. */
+  stagingDirectory: string;
+}
+
+/** Returns the update that makes a document item show `status` to everyone. */
+export function buildUploadPatch(status: UploadStatus): ItemPatch {
+  if (status.uploadState !== 'done') {
+    return { content: { uploadState: status.uploadState } };
+  }
+  // The server detects the type from the content, which may contradict the file name.
+  const { mimeType, pageCount = null } = status.asset;
+  return { content: { uploadState: 'done', mimeType, pageCount } };
+}
+
+/** The uploads of one account. They continue after their project is closed. */
+export class UploadQueue {
+  readonly statusByAssetId = createStore<Record<string, UploadStatus | undefined>>(() => ({}));
+  private readonly controllerByAssetId = new Map<string, AbortController>();
+  /** iOS holds a whole upload in memory, and ops need the remaining connections. */
+  private readonly limitUploads = pLimit(1);
+
+  constructor(private readonly options: UploadQueueOptions) {}
+
+  getStagingPath(task: Pick<UploadTask, 'projectId' | 'assetId' | 'mimeType'>): string {
+    const extension = findExtensionByMimeType(task.mimeType);
+    return `${this.options.stagingDirectory}/${task.projectId}_${task.assetId}.${extension}`;
+  }
+
+  async listStagedPaths(): Promise<string[]> {
+    const { platform, stagingDirectory } = this.options;
+    const files = await platform.fileStorage.listFiles(stagingDirectory);
+    return files.map(file => file.path);
+  }
+
+  /** Uploads the staged file of `task`, unless its upload is already running. */
+  startUpload(task: UploadTask): void {
+    if (this.controllerByAssetId.has(task.assetId)) {
+      return;
+    }
+    const controller = new AbortController();
+    this.controllerByAssetId.set(task.assetId, controller);
+    this.setStatus(task.assetId, { uploadState: 'uploading', progress: 0 });
+    this.limitUploads(() => this.runUpload(task, controller.signal)).catch((error: unknown) =>
+      this.options.logger.logError(`Recording the upload of asset ${task.assetId} failed`, error),
+    );
+  }
+
+  /** Aborts any running upload of `assetId` and marks it failed. The staged file stays for Retry. */
+  abortUpload(assetId: string): void {
+    this.controllerByAssetId.get(assetId)?.abort();
+    this.controllerByAssetId.delete(assetId);
+    this.setStatus(assetId, { uploadState: 'failed', httpStatus: null });
+  }
+
+  abortAllUploads(): void {
+    this.controllerByAssetId.forEach(controller => controller.abort());
+    this.controllerByAssetId.clear();
+  }
+
+  private async runUpload(task: UploadTask, signal: AbortSignal): Promise<void> {
+    const { syncEngine, fileCache } = this.options;
+    const status = await this.sendFile(task, signal);
+    if (signal.aborted) {
+      return;
+    }
+    this.controllerByAssetId.delete(task.assetId);
+    try {
+      await syncEngine.updateItem(task.projectId, task.itemId, buildUploadPatch(status));
+    } finally {
+      this.setStatus(task.assetId, status);
+    }
+    if (status.uploadState === 'done') {
+      const asset = { assetId: task.assetId, mimeType: status.asset.mimeType };
+      await fileCache.importFile(getOriginalFile(task.projectId, asset), this.getStagingPath(task));
+    }
+  }
+
+  private async sendFile(task: UploadTask, signal: AbortSignal): Promise<UploadStatus> {
+    const { account, platform, logger } = this.options;
+    const { projectId, assetId, fileName, mimeType } = task;
+    try {
+      const asset = await uploadAsset({
+        httpClient: account.httpClient,
+        transport: platform.transport,
+        projectId,
+        assetId,
+        file: { path: this.getStagingPath(task), fileName, mimeType },
+        signal,
+        onProgress: progress => this.setStatus(assetId, { uploadState: 'uploading', progress }),
+      });
+      return { uploadState: 'done', asset };
+    } catch (error) {
+      logger.logError(`Uploading asset ${assetId} failed`, error);
+      return { uploadState: 'failed', httpStatus: getErrorStatus(error) };
+    }
+  }
+
+  private setStatus(assetId: string, status: UploadStatus): void {
+    this.statusByAssetId.setState({ [assetId]: status });
+  }
+}
