@@ -1,0 +1,4 @@
+import { configure } from '@testing-library/react-native';
+
+// Screen tests wait for real TLS and SQLite, which can exceed the default 1 s on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });

@@ -1,0 +1,48 @@
+import { CURSOR_COLORS } from '@inkhall/core/design/palettes';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { Text } from './Text';
+
+const DEFAULT_SIZE = 40;
+
+interface AvatarProps {
+  displayName: string;
+  color?: string | null;
+  /** Below DEFAULT_SIZE the avatar shows one initial instead of two. */
+  size?: number;
+}
+
+function getInitials(displayName: string, maxCount: number): string {
+  const [firstWord, ...otherWords] = displayName.trim().split(/\s+/);
+  return [firstWord, ...otherWords.slice(-1)]
+    .slice(0, maxCount)
+    .map(word => [...splitGraphemes(word)][0])
+    .join('')
+    .toUpperCase();
+}
+
+export function Avatar({ displayName, color, size = DEFAULT_SIZE }: AvatarProps): ReactElement {
+  const isSmall = size < DEFAULT_SIZE;
+  const backgroundColor = color ?? CURSOR_COLORS.slate;
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.avatar,
+        { width: size, height: size, borderRadius: size / 2, backgroundColor },
+      ]}
+    >
+      <Text
+        variant={isSmall ? 'caption' : 'body'}
+        weight="semiBold"
+        color="onSolid"
+        allowFontScaling={false}
+      >
+        {getInitials(displayName, isSmall ? 1 : 2)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ avatar: { alignItems: 'center', justifyContent: 'center' } });

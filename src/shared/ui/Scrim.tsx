@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { makeStyles } from '../theme/makeStyles';
+
+interface ScrimProps {
+  opacity: SharedValue<number>;
+  onPress: () => void;
+}
+
+/** Dims the screen behind a sheet or dialog. Screen readers skip it and use Back or the escape gesture. */
+export function Scrim({ opacity, onPress }: ScrimProps): ReactElement {
+  const styles = useStyles();
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        importantForAccessibility="no"
+        onPress={() => onPress()}
+        style={styles.scrim}
+      />
+    </Animated.View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+}));
