@@ -1,0 +1,80 @@
+import workerpool, { type Pool } from 'workerpool';
+import { z } from 'zod';
+import { HttpError } from '../http/HttpError';
+import { JOB_TIMEOUT_MS } from './JobQueue';
+
+const MAX_HEAP_MEGABYTES = 1536;
+const MAX_WASM_MEGABYTES = 768;
+const WASM_PAGES_PER_MEGABYTE = 16;
+
+/** An HttpError that a task threw. Its class is lost between processes. */
+const refusalSchema = z.object({
+  code: z.enum(['not_found', 'too_large', 'unsupported_type', 'invalid_request']),
+  message: z.string(),
+});
+
+type TaskTable = Record<string, (...parameters: never[]) => Promise<unknown>>;
+
+/**
+ * Runs the tasks of a worker script in child processes, which start on first use. Unlike a
+ * thread, a process can be killed inside a native decoder, and its crash spares the server.
+ */
+export class WorkerPool<Tasks extends TaskTable> {
+  private readonly pool: Pool;
+  private isClosed = false;
+
+  constructor(
+    scriptPath: string,
+    maxWorkers: number,
+    private readonly timeoutMs = JOB_TIMEOUT_MS,
+  ) {
+    this.pool = workerpool.pool(scriptPath, {
+      workerType: 'process',
+      maxWorkers,
+      forkOpts: {
+        // The server's own environment holds the database password.
+        env: { HOME: process.env.HOME, TMPDIR: process.env.TMPDIR },
+        execArgv: [
+          `--require=${require.resolve('tsx/cjs')}`,
+          `--max-old-space-size=${MAX_HEAP_MEGABYTES}`,
+          `--wasm-max-mem-pages=${MAX_WASM_MEGABYTES * WASM_PAGES_PER_MEGABYTE}`,
+        ],
+      },
+    });
+  }
+
+  async runTask<Name extends keyof Tasks & string>(
+    taskName: Name,
+    ...parameters: Parameters<Tasks[Name]>
+  ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
+    this.requireOpenPool();
+    try {
+      return await this.pool.exec<Tasks[Name]>(taskName, parameters).timeout(this.timeoutMs);
+    } catch (error) {
+      this.requireOpenPool();
+      throw this.translateError(taskName, error);
+    }
+  }
+
+  async close(): Promise<void> {
+    this.isClosed = true;
+    await this.pool.terminate(true);
+  }
+
+  private requireOpenPool(): void {
+    if (this.isClosed) {
+      throw new HttpError('unavailable', 'The server is shutting down');
+    }
+  }
+
+  private translateError(taskName: string, error: unknown): unknown {
+    if (error instanceof workerpool.Promise.TimeoutError) {
+      return new HttpError('too_large', `Task ${taskName} exceeded timeoutMs ${this.timeoutMs}`);
+    }
+    if (error instanceof workerpool.TerminateError) {
+      return new HttpError('too_large', `Task ${taskName} crashed or exceeded its memory limit`);
+    }
+    const refusal = refusalSchema.safeParse(error);
+    return refusal.success ? new HttpError(refusal.data.code, refusal.data.message) : error;
+  }
+}
