@@ -1,0 +1,227 @@
+import axios, { type AxiosAdapter } from 'axios';
+import { URL } from 'react-native-url-polyfill';
+import { z } from 'zod';
+import { createStore } from 'zustand';
+import type { Logger } from '../../../shared/logging/logger';
+import type { DeviceStateStore } from '../../../shared/platform/deviceState';
+import {
+  TransportError,
+  type SocketConnection,
+  type SocketListener,
+} from '../../../shared/platform/transport';
+import type { PlatformServices } from '../../../shared/platform/types';
+import { generateId } from '../../../shared/utils/generateId';
+import { fetchCapabilityRecord, probeOrigin } from '../api/capabilities';
+import { createHttpClient } from '../api/httpClient';
+import { ConnectionError, toConnectionError, type ConnectionFailure } from './ConnectionError';
+import { parseServerAddress } from './serverAddress';
+import {
+  getApiOrigins,
+  getPinnedKeysByHostname,
+  serverConfigSchema,
+  type ServerConfig,
+} from './serverConfig';
+import { StoredValue } from './StoredValue';
+
+/** Failures that block every request except the check itself. Any other failure is Offline. */
+const blockReasonSchema = z.enum([
+  'pinMismatch',
+  'pinningUnavailable',
+  'unsupportedVersion',
+  'cloudDeployment',
+  'insecureRecord',
+] satisfies ConnectionFailure[]);
+
+const connectionStateSchema = z.object({
+  serverConfig: serverConfigSchema.nullable(),
+  /** Set until a check passes, also across restarts. */
+  blockReason: blockReasonSchema.nullable(),
+});
+export type ConnectionState = z.infer<typeof connectionStateSchema>;
+
+const DISCONNECTED_STATE: ConnectionState = { serverConfig: null, blockReason: null };
+
+interface ConnectionDependencies {
+  platform: Pick<PlatformServices, 'transport' | 'preferenceStorage'>;
+  deviceState: DeviceStateStore;
+  logger: Logger;
+}
+
+/** Decides which server the app trusts, and guards every request and socket to it. */
+export class ConnectionService {
+  readonly state = createStore(() => DISCONNECTED_STATE);
+  /** The address of the server that `removeServer` removed, which Server setup offers again. */
+  previousBaseUrl: string | null = null;
+  private readonly storedState: StoredValue<ConnectionState>;
+  private readonly unguardedClient = createHttpClient(request =>
+    this.dependencies.platform.transport.httpAdapter(request),
+  );
+  private activePinsJson: string | null = null;
+  private unsubscribeFromDevice?: () => void;
+
+  constructor(private readonly dependencies: ConnectionDependencies) {
+    const { preferenceStorage } = dependencies.platform;
+    this.storedState = new StoredValue(preferenceStorage, 'connection', connectionStateSchema);
+  }
+
+  /** Restores the stored server and its pins. The check runs in the background, so the app starts offline. */
+  async start(): Promise<void> {
+    const { deviceState, logger } = this.dependencies;
+    const restoredState = (await this.storedState.readValue(logger)) ?? DISCONNECTED_STATE;
+    const { serverConfig } = restoredState;
+    this.state.setState(restoredState);
+    if (serverConfig !== null) {
+      await this.applyPins(serverConfig).catch((error: unknown) =>
+        this.recordFailure(serverConfig, error),
+      );
+    }
+    this.unsubscribeFromDevice = deviceState.subscribe(() => this.checkServerWhenActive());
+    this.checkServerWhenActive();
+  }
+
+  stop(): void {
+    this.unsubscribeFromDevice?.();
+  }
+
+  /** Trusts the server at `address`, as typed by the user. */
+  async connectToServer(address: string): Promise<void> {
+    const baseUrl = parseServerAddress(address);
+    await this.applyPins(null);
+    const unpinnedRecord = await fetchCapabilityRecord(this.unguardedClient, baseUrl);
+    const identity = { id: generateId(), baseUrl, addedAt: new Date().toISOString() };
+    await this.adoptServerConfig(await this.fetchPinnedConfig({ ...unpinnedRecord, ...identity }));
+  }
+
+  /** Reads the capability record under the stored pins, adopts it and lifts any block. */
+  async checkServer(): Promise<void> {
+    const serverConfig = this.getServerConfig();
+    try {
+      const latestConfig = await this.fetchPinnedConfig(serverConfig);
+      if (this.isCurrentServer(serverConfig)) {
+        await this.adoptServerConfig(latestConfig);
+      }
+    } catch (error) {
+      this.recordFailure(serverConfig, error);
+      throw error;
+    }
+  }
+
+  async removeServer(): Promise<void> {
+    this.previousBaseUrl = this.getServerConfig().baseUrl;
+    await this.storedState.writeValue(null);
+    this.state.setState(DISCONNECTED_STATE);
+  }
+
+  getServerConfig(): ServerConfig {
+    const { serverConfig } = this.state.getState();
+    if (serverConfig === null) {
+      throw new TransportError('unreachable', 'serverConfig is null');
+    }
+    return serverConfig;
+  }
+
+  /** The adapter for every request that carries a credential. */
+  readonly sendRequest: AxiosAdapter = async request => {
+    const serverConfig = this.getUnblockedConfig();
+    const { origin } = new URL(axios.getUri(request));
+    if (!getApiOrigins(serverConfig).includes(origin)) {
+      throw new TransportError('unreachable', `origin ${origin} is not in the capability record`);
+    }
+    try {
+      return await this.dependencies.platform.transport.httpAdapter(request);
+    } catch (error) {
+      this.recordFailure(serverConfig, error);
+      throw error;
+    }
+  };
+
+  openRealtimeSocket(query: Record<string, string>, listener: SocketListener): SocketConnection {
+    const url = new URL(this.getUnblockedConfig().realtimeUrl);
+    Object.entries(query).forEach(([name, value]) => url.searchParams.set(name, value));
+    return this.dependencies.platform.transport.openSocket(url.href, listener);
+  }
+
+  private getUnblockedConfig(): ServerConfig {
+    const { blockReason } = this.state.getState();
+    if (blockReason !== null) {
+      throw new TransportError('unreachable', `blockReason is ${blockReason}`);
+    }
+    return this.getServerConfig();
+  }
+
+  private isCurrentServer({ id }: ServerConfig): boolean {
+    return this.state.getState().serverConfig?.id === id;
+  }
+
+  private checkServerWhenActive(): void {
+    const { deviceState, logger } = this.dependencies;
+    const { hasNetwork, isForeground } = deviceState.getState();
+    if (hasNetwork && isForeground && this.state.getState().serverConfig !== null) {
+      this.checkServer().catch((error: unknown) => logger.logError('Server check failed', error));
+    }
+  }
+
+  private async fetchPinnedConfig(serverConfig: ServerConfig): Promise<ServerConfig> {
+    const { id, baseUrl, addedAt } = serverConfig;
+    await this.applyPins(serverConfig);
+    return {
+      ...(await fetchCapabilityRecord(this.unguardedClient, baseUrl)),
+      id,
+      baseUrl,
+      addedAt,
+    };
+  }
+
+  private async adoptServerConfig(serverConfig: ServerConfig): Promise<void> {
+    await this.applyPins(serverConfig);
+    if (this.state.getState().blockReason === 'pinMismatch') {
+      // The mismatch may have come from another host than the one that served the record.
+      const baseOrigin = new URL(serverConfig.baseUrl).origin;
+      const otherOrigins = getApiOrigins(serverConfig).filter(origin => origin !== baseOrigin);
+      await Promise.all(otherOrigins.map(origin => probeOrigin(this.unguardedClient, origin)));
+      if (!this.isCurrentServer(serverConfig)) {
+        return;
+      }
+    }
+    await this.storedState.writeValue({ serverConfig, blockReason: null });
+    this.state.setState({ serverConfig, blockReason: null });
+  }
+
+  /** Skips an unchanged list, because new pins close every pooled connection. */
+  private async applyPins(serverConfig: ServerConfig | null): Promise<void> {
+    const pinnedKeysByHostname = serverConfig === null ? {} : getPinnedKeysByHostname(serverConfig);
+    const pinsJson = JSON.stringify(pinnedKeysByHostname);
+    if (pinsJson === this.activePinsJson) {
+      return;
+    }
+    try {
+      this.activePinsJson = null;
+      await this.dependencies.platform.transport.setPinnedKeys(pinnedKeysByHostname);
+      this.activePinsJson = pinsJson;
+    } catch (error) {
+      throw new ConnectionError('pinningUnavailable', `setPinnedKeys failed: ${String(error)}`);
+    }
+  }
+
+  private recordFailure(serverConfig: ServerConfig, error: unknown): void {
+    const blockReason = blockReasonSchema.safeParse(toConnectionError(error).failure).data;
+    const hasIdentityChanged = this.state.getState().blockReason === 'pinMismatch';
+    if (blockReason === undefined || hasIdentityChanged || !this.isCurrentServer(serverConfig)) {
+      return;
+    }
+    this.state.setState({ blockReason });
+    this.storedState
+      .writeValue(this.state.getState())
+      .catch((writeError: unknown) =>
+        this.dependencies.logger.logError('Storing blockReason failed', writeError),
+      );
+  }
+}
+
+export async function createConnectionService(
+  dependencies: ConnectionDependencies,
+): Promise<ConnectionService> {
+  const connection = new ConnectionService(dependencies);
+  await connection.start();
+  return connection;
+}
