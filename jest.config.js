@@ -31,6 +31,7 @@ const sharedOptions = {
 };
 
 module.exports = {
+  globalSetup: '<rootDir>/__tests__/support/isolateTemporaryFiles.js',
   testTimeout: 60_000,
   projects: [
     {

@@ -49,5 +49,5 @@ export function findExceededOpLimit(op: ItemEdit): OpLimitName | null {
   if (exceedsDepth(style, MAX_JSON_DEPTH) || exceedsDepth(content, MAX_JSON_DEPTH)) {
     return 'MAX_JSON_DEPTH';
   }
-  return countJsonBytes(op) > MAX_OP_BYTES ? 'MAX_OP_BYTES' : null;
+  return countJsonBytes(op.payload) > MAX_OP_BYTES ? 'MAX_OP_BYTES' : null;
 }
