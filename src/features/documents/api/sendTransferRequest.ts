@@ -30,8 +30,8 @@ export async function sendTransferRequest<Body>(
   let isSettled = false;
 
   function handleProgress(event: AxiosProgressEvent): void {
-    // axios throttles progress events, so the last one can follow the response.
-    if (!isSettled) {
+    // axios throttles progress events, so the last one can follow the response or an abort.
+    if (!isSettled && !controller.signal.aborted) {
       clearTimeout(stallTimer);
       stallTimer = setTimeout(abortRequest, STALL_TIMEOUT_MS);
       onProgress(event);

@@ -35,8 +35,7 @@ interface UploadQueueOptions {
   stagingDirectory: string;
 }
 
-/** Returns the update that makes a document item show `status` to everyone. */
-export function buildUploadPatch(status: UploadStatus): ItemPatch {
+function buildUploadPatch(status: UploadStatus): ItemPatch {
   if (status.uploadState !== 'done') {
     return { content: { uploadState: status.uploadState } };
   }
@@ -56,13 +55,21 @@ export class UploadQueue {
 
   getStagingPath(task: Pick<UploadTask, 'projectId' | 'assetId' | 'mimeType'>): string {
     const extension = findExtensionByMimeType(task.mimeType);
-    return `${this.options.stagingDirectory}/${task.projectId}_${task.assetId}.${extension}`;
+    return `${this.options.stagingDirectory}/${task.projectId}/${task.assetId}.${extension}`;
   }
 
-  async listStagedPaths(): Promise<string[]> {
+  async listStagedFiles(projectId: string): Promise<{ assetId: string; path: string }[]> {
     const { platform, stagingDirectory } = this.options;
-    const files = await platform.fileStorage.listFiles(stagingDirectory);
-    return files.map(file => file.path);
+    const files = await platform.fileStorage.listFiles(`${stagingDirectory}/${projectId}`);
+    return files.map(({ path }) => ({
+      path,
+      assetId: path.slice(path.lastIndexOf('/') + 1, path.lastIndexOf('.')),
+    }));
+  }
+
+  /** Returns undefined for an asset that this phone has not handled since the app started. */
+  getStatus(assetId: string): UploadStatus | undefined {
+    return this.statusByAssetId.getState()[assetId];
   }
 
   /** Uploads the staged file of `task`, unless its upload is already running. */
@@ -78,11 +85,23 @@ export class UploadQueue {
     );
   }
 
-  /** Aborts any running upload of `assetId` and marks it failed. The staged file stays for Retry. */
+  /** Aborts the upload of `assetId` if it is running. Its staged file stays for Retry. */
   abortUpload(assetId: string): void {
-    this.controllerByAssetId.get(assetId)?.abort();
-    this.controllerByAssetId.delete(assetId);
+    const controller = this.controllerByAssetId.get(assetId);
+    if (controller) {
+      controller.abort();
+      this.controllerByAssetId.delete(assetId);
+      this.markUploadFailed(assetId);
+    }
+  }
+
+  markUploadFailed(assetId: string): void {
     this.setStatus(assetId, { uploadState: 'failed', httpStatus: null });
+  }
+
+  /** Writes `status` to the task's item, where other people see it. */
+  publishStatus({ projectId, itemId }: UploadTask, status: UploadStatus): Promise<void> {
+    return this.options.syncEngine.updateItem(projectId, itemId, buildUploadPatch(status));
   }
 
   abortAllUploads(): void {
@@ -91,17 +110,14 @@ export class UploadQueue {
   }
 
   private async runUpload(task: UploadTask, signal: AbortSignal): Promise<void> {
-    const { syncEngine, fileCache } = this.options;
+    const { fileCache } = this.options;
     const status = await this.sendFile(task, signal);
     if (signal.aborted) {
       return;
     }
     this.controllerByAssetId.delete(task.assetId);
-    try {
-      await syncEngine.updateItem(task.projectId, task.itemId, buildUploadPatch(status));
-    } finally {
-      this.setStatus(task.assetId, status);
-    }
+    this.setStatus(task.assetId, status);
+    await this.publishStatus(task, status);
     if (status.uploadState === 'done') {
       const asset = { assetId: task.assetId, mimeType: status.asset.mimeType };
       await fileCache.importFile(getOriginalFile(task.projectId, asset), this.getStagingPath(task));
