@@ -31,3 +31,21 @@ export interface Camera {
   y: number;
   zoom: number;
 }
+
+/** Distances in points from the canvas edges. */
+export interface Insets {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+export interface Rectangle extends Point, Size {}
+
+/** A cubic Bézier curve. */
+export interface Curve {
+  start: Point;
+  startControl: Point;
+  endControl: Point;
+  end: Point;
+}

@@ -1,4 +1,4 @@
-import type { Bounds, Camera, Point, Size } from '@inkhall/core/geometry/types';
+import type { Bounds, Camera, Insets, Point, Size } from '@inkhall/core/geometry/types';
 import type { DocumentItem } from '@inkhall/core/protocol/boardItems';
 import type { Scene } from '@inkhall/core/scene/Scene';
 import type { SharedValue } from 'react-native-reanimated';
@@ -23,14 +23,6 @@ export interface PointerHandler {
   onPointerCancel(): void;
 }
 
-/** Distances in points from the canvas edges. */
-export interface Insets {
-  top: number;
-  right: number;
-  bottom: number;
-  left: number;
-}
-
 export interface FitOptions {
   insets?: Partial<Insets>;
   maxZoom?: number;
@@ -49,6 +41,9 @@ export interface CanvasState {
   /** The camera when it last came to rest. */
   settledCamera: Camera;
   isCameraMoving: boolean;
+  /** The project has items, and `settledCamera` shows none of them. */
+  isContentOffscreen: boolean;
+  hiddenItemIds: ReadonlySet<string>;
 }
 
 /** The camera, input and scene of one open project. */
@@ -70,14 +65,20 @@ export interface CanvasController {
   fitBounds(bounds: Bounds, options?: FitOptions): void;
   /** The user's Fit command. */
   fitContent(): void;
+  /** Sets the edges that controls cover, which `fitContent` and the first fit leave clear. */
+  setControlInsets(insets: Partial<Insets>): void;
   /** Routes pointers to `handler` until the returned function is called. With no handler, one finger pans and a double tap fits. */
   pushPointerHandler(handler: PointerHandler): () => void;
   /** Makes the pointer that is down pan the camera from where it went down, with momentum. Its handler gets no further event. */
   startPointerPan(): void;
+  /** While on, only a stylus reaches the handler, and a finger pans. */
+  setStylusOnly(isStylusOnly: boolean): void;
   /** Emits the world position of the first pointer, whichever handler receives it. */
   pointerPositions: Subscribable<Point>;
   /** Leaves these items out of the tiles while an overlay draws them. */
   setHiddenItemIds(itemIds: ReadonlySet<string>): void;
+  /** Draws this item without its text or title while a text input shows it. */
+  setEditedItemId(itemId: string | null): void;
   /** Calls `callback` in the React commit in which the tiles show every change so far, so an overlay can end without flicker. */
   runAfterTileUpdate(callback: () => void): void;
   setDocumentImageSource(source: DocumentImageSource): void;
