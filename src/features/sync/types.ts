@@ -1,9 +1,10 @@
-import type { CanvasItem } from '@inkhall/core/protocol/items';
+import type { CanvasItem, ItemFields } from '@inkhall/core/protocol/items';
 import type { OpLimitName } from '@inkhall/core/protocol/opLimits';
-import type { ItemEdit } from '@inkhall/core/protocol/ops';
+import type { ItemEdit, ItemPatch } from '@inkhall/core/protocol/ops';
 import type { Project } from '@inkhall/core/protocol/projects';
 import type { ClientMessage, ServerMessage } from '@inkhall/core/protocol/realtime';
 import type { StoreApi } from 'zustand';
+import type { StorageState } from '../../shared/database/LocalDatabase';
 import type { Subscribable } from '../../shared/utils/emitter';
 
 export interface ProjectListEntry {
@@ -22,7 +23,8 @@ export interface ProjectListState {
 /** All local data and sync of one account. It flushes the op queue of every project. */
 export interface SyncEngine {
   projectList: StoreApi<ProjectListState>;
-  /** Stores the result of `GET /projects`. A missing project stays while it has pending ops. */
+  storageState: StoreApi<StorageState>;
+  /** Stores the result of `GET /projects`. A missing project stays while it holds work that the server lacks. */
   replaceProjects(projects: Project[]): Promise<void>;
   /** Stores a project that was just renamed. */
   saveProject(project: Project): Promise<void>;
@@ -32,7 +34,11 @@ export interface SyncEngine {
   removeProject(projectId: string): Promise<void>;
   /** Resolves before the items are loaded; `state.loadStatus` follows the load. */
   openProject(projectId: string): Promise<ProjectSession>;
+  /** Queues an update, also in a closed project. Does nothing if the item is not live or the edit is refused. */
+  updateItem(projectId: string, itemId: string, patch: ItemPatch): Promise<void>;
   countPendingOps(): number;
+  /** Repeats the local writes that failed. */
+  retryLocalWrites(): void;
   getCacheSizeBytes(): Promise<number>;
   /** Removes the cached items of every project that has no pending op. */
   clearCache(): Promise<void>;
@@ -41,6 +47,31 @@ export interface SyncEngine {
 }
 
 export type SyncStatus = 'synced' | 'syncing' | 'offline' | 'conflict' | 'failed';
+
+/** Why ops are waiting or the items may be out of date. */
+export type SyncBlocker =
+  | 'storageFailure'
+  | 'noNetwork'
+  | 'accessLost'
+  | 'forbidden'
+  | 'attemptsExhausted'
+  | 'opRejected'
+  | 'unreachable'
+  | 'rateLimited';
+
+/** Text that is no longer on the board. It is stored until the user keeps or dismisses it. */
+export interface LostText {
+  id: string;
+  /** `replaced` is another user's text; the other two are this user's. */
+  reason: 'deleted' | 'replaced' | 'readOnly';
+  text: string;
+  /** The box of the item that held the text. */
+  box: Pick<ItemFields, 'x' | 'y' | 'w' | 'h'>;
+}
+
+export interface LostTextReport extends Pick<LostText, 'reason' | 'text'> {
+  item: LostText['box'];
+}
 
 export interface ProjectSessionState {
   /** Follows renames and role changes. */
@@ -52,8 +83,17 @@ export interface ProjectSessionState {
   /** False after the project was deleted or this user was removed. */
   hasAccess: boolean;
   syncStatus: SyncStatus;
+  syncBlocker: SyncBlocker | null;
+  pendingOpCount: number;
+  /** The pending ops that the server refused as invalid or too large. */
+  rejectedOpCount: number;
+  /** The items that this device had and that the server lacks since a restore. */
+  recoveredItemCount: number;
+  lostTexts: LostText[];
   /** True from `room_joined` until the socket closes. */
   isRealtimeConnected: boolean;
+  /** True while HTTP requests succeed but the socket repeatedly fails to connect. */
+  isRealtimeUnavailable: boolean;
 }
 
 export interface ItemChange {
@@ -65,12 +105,20 @@ export interface ItemChange {
 
 export type EditRefusal = OpLimitName | 'MAX_LIVE_ITEMS' | 'readOnly';
 
+export interface EditOptions {
+  /** Marks an undo or a redo, whose rebase omits the fields that another user has changed. */
+  isUndo?: boolean;
+}
+
 /** JSON values that belong to one project on this device, such as the camera and a text draft. */
 export interface ProjectLocalState {
   getValue(key: string): unknown;
   /** Writes to disk in the background; `null` removes the key. */
   setValue(key: string, value: unknown): void;
 }
+
+/** The kinds of work that only this device holds. */
+export type LocalWork = 'pendingOps' | 'rejectedOps' | 'recoveredItems';
 
 /** One open project: the confirmed items with the op queue applied on top, and the socket. */
 export interface ProjectSession {
@@ -85,12 +133,22 @@ export interface ProjectSession {
   /**
    * Shows `edits` synchronously, then writes them to disk, then sends them. Returns why
    * all of them were refused, or null. The sync feature shows the refusal to the user.
+   * An update or delete of an item that is not live is skipped, and its text becomes a LostText.
    */
-  submitEdits(edits: ItemEdit[]): EditRefusal | null;
+  submitEdits(edits: ItemEdit[], options?: EditOptions): EditRefusal | null;
+  editRefusals: Subscribable<EditRefusal>;
+  /** Records a draft whose item was deleted, or another user's text that a draft replaced. */
+  reportLostText(report: LostTextReport): void;
+  /** Adds the text to the board as a new note. */
+  keepLostText(lostText: LostText): void;
+  dismissLostText(lostText: LostText): void;
   serverMessages: Subscribable<ServerMessage>;
   /** Drops `message` while the socket is not connected. */
   sendMessage(message: ClientMessage): void;
   /** Retries the load, the socket and failed ops at once. */
   retrySync(): void;
+  /** Copies `work` to a new project and then discards it here. Rejects with ApiError. */
+  saveAsNewProject(work: LocalWork, newProjectId: string, name: string): Promise<Project>;
+  discardLocalWork(work: LocalWork): void;
   close(): void;
 }

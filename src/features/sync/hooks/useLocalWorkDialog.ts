@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import type { LocalWork, ProjectSession } from '../types';
+
+const COUNT_KEY_BY_WORK = {
+  pendingOps: 'pendingOpCount',
+  rejectedOps: 'rejectedOpCount',
+  recoveredItems: 'recoveredItemCount',
+} as const;
+
+interface DialogContent {
+  /** Null while no dialog is shown. */
+  action: 'save' | 'discard' | null;
+  work: LocalWork;
+  count: number;
+}
+
+export interface LocalWorkDialogState extends DialogContent {
+  openDialog(action: 'save' | 'discard', work: LocalWork): void;
+  closeDialog(): void;
+}
+
+/** Holds the state of a LocalWorkDialog. `work` and `count` stay set while it fades out. */
+export function useLocalWorkDialog(session: ProjectSession): LocalWorkDialogState {
+  const [content, setContent] = useState<DialogContent>({
+    action: null,
+    work: 'pendingOps',
+    count: 0,
+  });
+  return {
+    ...content,
+    openDialog: (action, work) =>
+      setContent({ action, work, count: session.state.getState()[COUNT_KEY_BY_WORK[work]] }),
+    closeDialog: () => setContent(current => ({ ...current, action: null })),
+  };
+}

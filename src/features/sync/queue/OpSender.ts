@@ -1,0 +1,198 @@
+import { isOpInConflict } from '@inkhall/core/protocol/applyOp';
+import type { CanvasItem } from '@inkhall/core/protocol/items';
+import { MAX_BATCH_OPS } from '@inkhall/core/protocol/limits';
+import { HttpStatusCode } from 'axios';
+import { createStore } from 'zustand';
+import { ApiError, getErrorStatus, toApiError } from '../../../shared/api/ApiError';
+import { postOps, type OpsResult } from '../api/syncApi';
+import type { SyncServices } from '../engine/syncServices';
+import { checkDataEpoch } from '../replica/checkDataEpoch';
+import type { ProjectReplica } from '../replica/ProjectReplica';
+import { getRateLimitDelayMs, getRetryDelayMs } from '../scheduling/retryDelay';
+import { Timer } from '../scheduling/Timer';
+import type { QueuedOp } from '../storage/records';
+import type { SyncBlocker } from '../types';
+
+const MAX_ATTEMPTS = 5;
+/** A closed project has no socket whose reconnect would resume a failed or forbidden queue. */
+const PAUSED_QUEUE_RETRY_DELAY_MS = 60_000;
+const STORAGE_RETRY_DELAY_MS = 5_000;
+
+/** Sends the op queue of one project, one request at a time, and applies each response. */
+export class OpSender {
+  readonly state = createStore<{ blocker: SyncBlocker | null }>(() => ({ blocker: null }));
+  private readonly retryTimer = new Timer(() => this.flushQueue());
+  private readonly abortController = new AbortController();
+  private isSending = false;
+  private failureCount = 0;
+  private batchSize = MAX_BATCH_OPS;
+
+  constructor(
+    private readonly services: SyncServices,
+    private readonly replica: ProjectReplica,
+  ) {}
+
+  /** Starts sending, unless a request or a retry delay is in progress. */
+  flushQueue(): void {
+    if (!this.isSending) {
+      this.sendBatches().catch((error: unknown) =>
+        this.services.logger.logError('Op queue flush failed', error),
+      );
+    }
+  }
+
+  /** Resets the failed attempts and sends at once. A `Retry-After` delay still runs to its end. */
+  resumeQueue(): void {
+    if (this.state.getState().blocker !== 'rateLimited') {
+      this.retryTimer.cancel();
+      this.clearBlocker();
+    }
+    this.flushQueue();
+  }
+
+  stop(): void {
+    this.abortController.abort();
+    this.retryTimer.cancel();
+  }
+
+  private async sendBatches(): Promise<void> {
+    this.isSending = true;
+    try {
+      for (let ops = this.getNextBatch(); ops.length > 0; ops = this.getNextBatch()) {
+        await this.sendBatch(ops);
+      }
+    } finally {
+      this.isSending = false;
+    }
+  }
+
+  private getNextBatch(): QueuedOp[] {
+    const { account, deviceState } = this.services;
+    const isPaused = this.abortController.signal.aborted || this.retryTimer.isPending();
+    if (isPaused || !deviceState.getState().hasNetwork) {
+      return [];
+    }
+    const ops = this.replica.queue.getNextBatch(account.hasFeature('opBatch') ? this.batchSize : 1);
+    return ops.map(op => ({ ...op, attempts: op.attempts + 1 }));
+  }
+
+  private async sendBatch(ops: QueuedOp[]): Promise<void> {
+    const { account, database } = this.services;
+    const { signal } = this.abortController;
+    const { project, dataEpoch, generation } = this.replica.record.getState();
+    const request = { httpClient: account.httpClient, projectId: project.id, dataEpoch, signal };
+
+    ops.forEach(op => this.replica.queue.putOp(op));
+    if (!(await database.tryCommitWrites())) {
+      this.pauseQueue('storageFailure', STORAGE_RETRY_DELAY_MS);
+      return;
+    }
+    try {
+      const result = await postOps(request, ops);
+      if (this.isCurrent(generation)) {
+        this.handleResult(ops, result);
+      }
+    } catch (error) {
+      if (getErrorStatus(error) === HttpStatusCode.PreconditionFailed) {
+        await checkDataEpoch(account, this.replica, signal).catch((epochError: unknown) =>
+          this.services.logger.logError('Data epoch check failed', epochError),
+        );
+      }
+      if (this.isCurrent(generation)) {
+        this.handleFailure(ops, toApiError(error));
+      }
+    }
+  }
+
+  /** Returns false when a restore or `stop` has invalidated the requests of `generation`. */
+  private isCurrent(generation: number): boolean {
+    return (
+      !this.abortController.signal.aborted &&
+      generation === this.replica.record.getState().generation
+    );
+  }
+
+  private handleResult(ops: QueuedOp[], { revisions, rejection }: OpsResult): void {
+    const [refusedOp, ...laterOps] = ops.slice(revisions.length);
+    if (revisions.length > 0) {
+      this.clearBlocker();
+      this.replica.acceptOps(ops, revisions);
+    }
+    if (refusedOp && rejection?.status === HttpStatusCode.Conflict) {
+      this.handleConflict(refusedOp, rejection.item ?? null);
+      this.replica.rebaseNeutralOps(laterOps);
+    } else if (refusedOp && rejection) {
+      const response = { status: rejection.status, body: null, retryAfterMs: null };
+      const message = `Op ${refusedOp.id} was refused with status ${rejection.status}`;
+      this.handleFailure([refusedOp], new ApiError('http', message, response));
+    } else if (revisions.length > 0) {
+      this.batchSize = Math.min(this.batchSize * 2, MAX_BATCH_OPS);
+    } else {
+      throw new ApiError('invalidResponse', 'Batch response has no revision and no rejection');
+    }
+  }
+
+  private handleConflict(op: QueuedOp, serverItem: CanvasItem | null): void {
+    this.clearBlocker();
+    // The ops after a conflict are sent again, so full batches would make many conflicts quadratic.
+    this.batchSize = Math.ceil(this.batchSize / 2);
+    if ((serverItem?.revision ?? 0) < op.baseRevision) {
+      // Revisions only decrease when the server was restored without a new data epoch.
+      this.replica.startReload(this.replica.record.getState().dataEpoch);
+    }
+    this.replica.resolveConflict(op, serverItem);
+    if (!isOpInConflict(serverItem, op)) {
+      // The rebase changed nothing, so an immediate retry could loop without pause.
+      this.retryTimer.start(getRetryDelayMs(1));
+    }
+  }
+
+  private handleFailure(ops: QueuedOp[], error: ApiError): void {
+    this.services.logger.logError(`Sending ${ops.length} ops failed`, error);
+    switch (error.response?.status) {
+      case HttpStatusCode.Forbidden:
+      case HttpStatusCode.NotFound:
+        return this.pauseQueue('forbidden', PAUSED_QUEUE_RETRY_DELAY_MS);
+      case HttpStatusCode.TooManyRequests:
+        return this.pauseQueue('rateLimited', getRateLimitDelayMs(error.response.retryAfterMs));
+      case HttpStatusCode.BadRequest:
+      case HttpStatusCode.PayloadTooLarge:
+      case HttpStatusCode.UnprocessableEntity:
+        return this.isolateRejectedOp(ops);
+      default:
+        return this.countFailedAttempt();
+    }
+  }
+
+  /** Halves a refused batch until the refusal applies to a single op. */
+  private isolateRejectedOp(ops: QueuedOp[]): void {
+    this.clearBlocker();
+    if (ops.length > 1) {
+      this.batchSize = Math.ceil(ops.length / 2);
+    } else {
+      this.batchSize = Math.ceil(this.batchSize / 2);
+      this.replica.setOpsRejected(ops, true);
+    }
+  }
+
+  private countFailedAttempt(): void {
+    this.failureCount += 1;
+    if (this.failureCount < MAX_ATTEMPTS) {
+      this.pauseQueue('unreachable', getRetryDelayMs(this.failureCount));
+    } else {
+      this.pauseQueue('attemptsExhausted', PAUSED_QUEUE_RETRY_DELAY_MS);
+    }
+  }
+
+  private pauseQueue(blocker: SyncBlocker, delayMs: number): void {
+    if (!this.abortController.signal.aborted) {
+      this.retryTimer.start(delayMs);
+      this.state.setState({ blocker });
+    }
+  }
+
+  private clearBlocker(): void {
+    this.failureCount = 0;
+    this.state.setState({ blocker: null });
+  }
+}

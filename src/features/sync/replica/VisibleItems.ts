@@ -1,0 +1,67 @@
+import { getItemFields, type CanvasItem } from '@inkhall/core/protocol/items';
+import { isEqual } from 'es-toolkit';
+import { createEmitter } from '../../../shared/utils/emitter';
+import type { ItemChange } from '../types';
+
+function hasSameAppearance(first: CanvasItem, second: CanvasItem): boolean {
+  return (
+    first.createdByName === second.createdByName &&
+    isEqual(getItemFields(first), getItemFields(second))
+  );
+}
+
+/** The live items as the canvas shows them. It collects changes until `emitChanges`. */
+export class VisibleItems {
+  readonly changes = createEmitter<ItemChange>();
+  private itemsById = new Map<string, CanvasItem>();
+  private readonly changedItemIds = new Set<string>();
+
+  getItem(itemId: string): CanvasItem | undefined {
+    return this.itemsById.get(itemId);
+  }
+
+  getItems(): Iterable<CanvasItem> {
+    return this.itemsById.values();
+  }
+
+  countItems(): number {
+    return this.itemsById.size;
+  }
+
+  /** A tombstone or null removes the item. */
+  setItem(itemId: string, item: CanvasItem | null): void {
+    const previousItem = this.itemsById.get(itemId);
+    if (item && !item.deleted) {
+      this.itemsById.set(itemId, item);
+      if (!previousItem || !hasSameAppearance(previousItem, item)) {
+        this.changedItemIds.add(itemId);
+      }
+    } else if (previousItem) {
+      this.itemsById.delete(itemId);
+      this.changedItemIds.add(itemId);
+    }
+  }
+
+  emitChanges(origin: ItemChange['origin']): void {
+    if (this.changedItemIds.size === 0) {
+      return;
+    }
+    const itemIds = [...this.changedItemIds];
+    this.changedItemIds.clear();
+    this.changes.emit({
+      changedItems: this.findItems(itemIds),
+      removedItemIds: itemIds.filter(itemId => !this.itemsById.has(itemId)),
+      origin,
+    });
+  }
+
+  /** Returns the live items among `itemIds`. */
+  findItems(itemIds: string[]): CanvasItem[] {
+    return itemIds.flatMap(itemId => this.itemsById.get(itemId) ?? []);
+  }
+
+  /** Frees the memory of every item except `itemIds`, without emitting a change. */
+  retainItems(itemIds: string[]): void {
+    this.itemsById = new Map(this.findItems(itemIds).map(item => [item.id, item]));
+  }
+}
