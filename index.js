@@ -1,0 +1,12 @@
+import { AppRegistry } from 'react-native';
+import { App } from './App';
+import { name as appName } from './app.json';
+import { createNativePlatform } from './src/native/createNativePlatform';
+
+const platform = createNativePlatform();
+
+function NativeApp() {
+  return <App platform={platform} />;
+}
+
+AppRegistry.registerComponent(appName, () => NativeApp);
