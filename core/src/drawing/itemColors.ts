@@ -53,7 +53,7 @@ export function getShapeFillColor(shape: ShapeItem, colorScheme: ColorScheme): s
     : null;
 }
 
-function isLightInDarkScheme(item: BoardItem): boolean {
+export function isLightInDarkScheme(item: BoardItem): boolean {
   if (item.type === 'shape') {
     return getColorTone(getShapeFillColor(item, 'light') ?? '') === 'light';
   }

@@ -1,8 +1,15 @@
 import type { Bounds, Point, Size } from './types';
 
-/** `points` must not be empty. */
+/** Overlaps nothing, and merging with it changes nothing. */
+export const EMPTY_BOUNDS: Bounds = {
+  minX: Infinity,
+  minY: Infinity,
+  maxX: -Infinity,
+  maxY: -Infinity,
+};
+
 export function getPointsBounds(points: readonly Point[]): Bounds {
-  const bounds = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
+  const bounds = { ...EMPTY_BOUNDS };
   for (const { x, y } of points) {
     bounds.minX = Math.min(bounds.minX, x);
     bounds.minY = Math.min(bounds.minY, y);

@@ -83,6 +83,10 @@ export class Scene {
     return this.tree.collides(bounds);
   }
 
+  findEntriesInBounds(bounds: Bounds): SceneEntry[] {
+    return this.tree.search(bounds);
+  }
+
   /** Returns the items whose drawn bounds overlap `bounds`, in no particular order. */
   findItemsInBounds(bounds: Bounds): BoardItem[] {
     return this.tree.search(bounds).map(entry => entry.item);

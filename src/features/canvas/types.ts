@@ -4,6 +4,9 @@ import type { Scene } from '@inkhall/core/scene/Scene';
 import type { SharedValue } from 'react-native-reanimated';
 import type { StoreApi } from 'zustand';
 import type { Subscribable } from '../../shared/utils/emitter';
+import type { CameraController } from './camera/CameraController';
+import type { SceneRenderer } from './tiles/SceneRenderer';
+import type { TouchChannel } from './worklets/touchHandlers';
 
 export interface CanvasPointer {
   /** In points from the top-left corner of the canvas. */
@@ -36,14 +39,23 @@ export interface DocumentImageSource {
   getImageUri(item: DocumentItem, pixelWidth: number): string | null;
 }
 
+export interface CameraChange {
+  camera: Camera;
+  /** Marks the user's pan, pinch and zoom commands. */
+  isManual: boolean;
+}
+
 export interface CanvasState {
   size: Size;
+  /** True once the items are loaded and the camera has its opening position. */
+  isReady: boolean;
   /** The camera when it last came to rest. */
   settledCamera: Camera;
   isCameraMoving: boolean;
   /** The project has items, and `settledCamera` shows none of them. */
   isContentOffscreen: boolean;
   hiddenItemIds: ReadonlySet<string>;
+  editedItemId: string | null;
 }
 
 /** The camera, input and scene of one open project. */
@@ -56,8 +68,8 @@ export interface CanvasController {
   /** For animated styles. Other code calls `getCamera`. */
   cameraValue: SharedValue<Camera>;
   getCamera(): Camera;
-  /** Emits for every frame that moves the camera. `isManual` marks the user's pan, pinch and zoom commands. */
-  cameraChanges: Subscribable<{ camera: Camera; isManual: boolean }>;
+  /** Emits for every frame that moves the camera. */
+  cameraChanges: Subscribable<CameraChange>;
   getVisibleBounds(): Bounds;
   toWorldPoint(screenPoint: Point): Point;
   toScreenPoint(worldPoint: Point): Point;
@@ -65,6 +77,8 @@ export interface CanvasController {
   fitBounds(bounds: Bounds, options?: FitOptions): void;
   /** The user's Fit command. */
   fitContent(): void;
+  /** The user's 100% command. */
+  resetZoom(): void;
   /** Sets the edges that controls cover, which `fitContent` and the first fit leave clear. */
   setControlInsets(insets: Partial<Insets>): void;
   /** Routes pointers to `handler` until the returned function is called. With no handler, one finger pans and a double tap fits. */
@@ -85,4 +99,6 @@ export interface CanvasController {
   /** Rebuilds the tiles under these items, for example after an image download. */
   redrawItems(itemIds: string[]): void;
   dispose(): void;
+  /** For this feature's own components. */
+  internals: { camera: CameraController; renderer: SceneRenderer; touchChannel: TouchChannel };
 }
