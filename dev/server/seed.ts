@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { User } from '@inkhall/core/protocol/accounts';
+import type { TokenResponse, User } from '@inkhall/core/protocol/accounts';
 import { getItemFields, type CanvasItem, type ItemFields } from '@inkhall/core/protocol/items';
 import type { ItemEdit } from '@inkhall/core/protocol/ops';
 import type { Project, Role } from '@inkhall/core/protocol/projects';
 import { hashPassword } from '@inkhall/server/auth/passwords';
+import { startSession } from '@inkhall/server/auth/sessions';
 import type { ServerContext } from '@inkhall/server/context';
 import { commitBatches } from '@inkhall/server/ops/commitBatches';
 import { toProject } from '@inkhall/server/projects/toProject';
@@ -11,6 +12,11 @@ import type { Store } from '@inkhall/server/store/types';
 import { createUser } from '@inkhall/server/users/createUser';
 import { once } from 'es-toolkit';
 import { COLLEAGUE_ACCOUNTS, TEST_ACCOUNTS, TEST_PASSWORD } from './testAccounts';
+
+export const DEFAULT_LIFETIMES = {
+  accessTokenLifetimeMs: 15 * 60_000,
+  sessionLifetimeMs: 30 * 24 * 60 * 60_000,
+};
 
 interface MemberSeed {
   user: User;
@@ -50,6 +56,11 @@ export async function seedTestAccounts(store: Store): Promise<boolean> {
     accounts.map(account => createUser(store.users, { ...account, passwordHash })),
   );
   return users.every(user => user !== undefined);
+}
+
+/** Signs `user` in to a server that runs on `store` in another process. */
+export function seedSession(store: Store, user: User): Promise<TokenResponse> {
+  return startSession({ store, settings: DEFAULT_LIFETIMES }, user);
 }
 
 /** Commits `edits` on the current revisions of their items, as another phone would. Returns the changed items. */

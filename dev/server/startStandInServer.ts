@@ -14,7 +14,7 @@ import {
 import { handleUnknownRoute } from '@inkhall/server/http/errorHandler';
 import type { LogSettings } from '@inkhall/server/http/logging';
 import type { App } from '@inkhall/server/http/types';
-import { getCertificatePin } from '@inkhall/server/startup/pins';
+import { computePin } from '@inkhall/server/startup/pins';
 import type { Store } from '@inkhall/server/store/types';
 import { CertificateAuthority } from './CertificateAuthority';
 import { addFaultHooks, summarizeRequest } from './faults/faultHooks';
@@ -25,17 +25,13 @@ import { createMemoryStore } from './memoryStore/createMemoryStore';
 import type { MemoryState } from './memoryStore/memoryState';
 import { persistState, readStateFile } from './memoryStore/stateFile';
 import {
+  DEFAULT_LIFETIMES,
   commitEdits,
   seedProject,
   seedTestAccounts,
   type ProjectSeed,
   type SeededProject,
 } from './seed';
-
-const DEFAULT_LIFETIMES = {
-  accessTokenLifetimeMs: 15 * 60_000,
-  sessionLifetimeMs: 30 * 24 * 60 * 60_000,
-};
 
 export interface StandInOptions {
   /** The default, 0, selects a free port. */
@@ -119,7 +115,7 @@ export async function startStandInServer(options: StandInOptions = {}): Promise<
   const { store, memoryState } = await openStore(dataDirectory, options.databaseUrl);
   const context = await createServerContext(store, {
     publicUrl: `https://${host}${basePath}`,
-    pinnedKeys: [getCertificatePin(tls.cert)],
+    pinnedKeys: [computePin(tls.cert)],
     assetDirectory,
     ...DEFAULT_LIFETIMES,
     ...options.settings,

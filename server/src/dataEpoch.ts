@@ -1,15 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { MetadataStore } from './store/types';
 
-/** Stores and returns a new epoch, which makes every phone reload its projects. */
-export async function startDataEpoch(metadata: MetadataStore): Promise<string> {
-  const epoch = randomUUID();
-  await metadata.set('dataEpoch', epoch);
-  return epoch;
+/** Makes every phone reload its projects. */
+export function startDataEpoch(metadata: MetadataStore): Promise<void> {
+  return metadata.set('dataEpoch', randomUUID());
 }
 
-async function readOrStartDataEpoch(metadata: MetadataStore): Promise<string> {
-  return (await metadata.get('dataEpoch')) ?? startDataEpoch(metadata);
+/** Includes the storage id, so that a restored dump is noticed even when nobody starts an epoch. */
+async function readDataEpoch(metadata: MetadataStore): Promise<string> {
+  return `${await metadata.get('dataEpoch')}.${await metadata.getStorageId()}`;
 }
 
 /** The stored epoch, cached because every request is compared with it. */
@@ -20,7 +19,10 @@ export class DataEpoch {
   ) {}
 
   static async load(metadata: MetadataStore): Promise<DataEpoch> {
-    return new DataEpoch(metadata, await readOrStartDataEpoch(metadata));
+    if ((await metadata.get('dataEpoch')) === undefined) {
+      await startDataEpoch(metadata);
+    }
+    return new DataEpoch(metadata, await readDataEpoch(metadata));
   }
 
   get value(): string {
@@ -28,6 +30,6 @@ export class DataEpoch {
   }
 
   async reloadValue(): Promise<void> {
-    this.cachedValue = await readOrStartDataEpoch(this.metadata);
+    this.cachedValue = await readDataEpoch(this.metadata);
   }
 }

@@ -3,7 +3,7 @@ import { revalidateSockets } from '@inkhall/server/auth/revalidateSockets';
 import type { ServerContext } from '@inkhall/server/context';
 import { startDataEpoch } from '@inkhall/server/dataEpoch';
 import type { App } from '@inkhall/server/http/types';
-import { getCertificatePin } from '@inkhall/server/startup/pins';
+import { computePin } from '@inkhall/server/startup/pins';
 import type { CertificateAuthority } from '../CertificateAuthority';
 import type { MemoryState } from '../memoryStore/memoryState';
 import type { FaultRule, FaultRules } from './FaultRules';
@@ -46,14 +46,14 @@ export class Faults {
   async publishNextKey(): Promise<void> {
     const { authority, context } = this.targets;
     const { cert } = await authority.issueNextCertificate();
-    context.settings.pinnedKeys.push(getCertificatePin(cert));
+    context.settings.pinnedKeys.push(computePin(cert));
   }
 
   /** Switches to another key from the same CA, publishes only its pin and closes all connections. */
   async rotateKey(): Promise<void> {
     const { app, authority, context } = this.targets;
     const identity = await authority.rotateKey();
-    context.settings.pinnedKeys = [getCertificatePin(identity.cert)];
+    context.settings.pinnedKeys = [computePin(identity.cert)];
     if (app.server instanceof TlsServer) {
       app.server.setSecureContext(identity);
     }

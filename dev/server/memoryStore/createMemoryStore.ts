@@ -39,6 +39,7 @@ function createMetadataStore({ metadata }: MemoryState): MetadataStore {
     async set(key, value) {
       metadata.set(key, value);
     },
+    getStorageId: async () => 'memory',
   };
 }
 

@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { TokenResponse, User } from '@inkhall/core/protocol/accounts';
-import type { ServerContext } from '../context';
+import type { ServerSettings } from '../context';
 import { HttpError } from '../http/HttpError';
-import type { Caller } from '../store/types';
+import type { Caller, Store } from '../store/types';
 import { toUser } from '../users/toUser';
 import { generateToken, hashToken } from './tokens';
 
-type SessionContext = Pick<ServerContext, 'store' | 'settings'>;
+interface SessionContext {
+  store: Store;
+  settings: Pick<ServerSettings, 'accessTokenLifetimeMs' | 'sessionLifetimeMs'>;
+}
 
 function getExpiryTime(lifetimeMs: number): string {
   return new Date(Date.now() + lifetimeMs).toISOString();

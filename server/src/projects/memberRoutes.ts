@@ -18,7 +18,7 @@ const upsertSchema = {
 const removalSchema = { params: projectParamsSchema.extend({ userId: idSchema }) };
 
 /** A project always has its owner as a member, so only a transfer changes that membership. */
-export function assertNotOwner(project: ProjectRecord, userId: string): void {
+function assertNotOwner(project: ProjectRecord, userId: string): void {
   if (userId === project.ownerId) {
     throw new HttpError(
       'invalid_request',

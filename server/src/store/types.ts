@@ -161,6 +161,8 @@ export type MetadataKey = 'dataEpoch' | 'publishedPins';
 export interface MetadataStore {
   get(key: MetadataKey): Promise<string | undefined>;
   set(key: MetadataKey, value: string): Promise<void>;
+  /** Identifies this copy of the data. It differs after a dump is restored. */
+  getStorageId(): Promise<string>;
 }
 
 /** Persistence without rules. Ids are lower-case UUIDs, and times are ISO 8601 in UTC. */

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { MetadataStore } from '../types';
 import type { Database } from './tables';
 
@@ -17,6 +18,12 @@ export function createMetadataStore(database: Database): MetadataStore {
         .values({ key, value })
         .onConflict(conflict => conflict.column('key').doUpdateSet({ value }))
         .execute();
+    },
+    async getStorageId() {
+      // pg_restore creates every table anew, with another object id.
+      const tableId = sql<string>`'items'::regclass::oid::text`.as('tableId');
+      const row = await database.selectNoFrom(tableId).executeTakeFirstOrThrow();
+      return row.tableId;
     },
   };
 }
