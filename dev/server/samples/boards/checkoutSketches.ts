@@ -57,7 +57,7 @@ function buildComments(): SampleItem[] {
       RED_MARKER,
     ),
     ...tracePath('M256 276L257 312M244 300L257 314L269 299', RED_MARKER),
-    buildSampleNote('priya', 'yellow', 'Can we fill in the address for them?', {
+    buildSampleNote('priya', 'yellow', 'Can we fill in the address?', {
       x: 362,
       y: 10,
       rotation: 0.05,
@@ -67,7 +67,7 @@ function buildComments(): SampleItem[] {
       y: 160,
       rotation: -0.05,
     }),
-    buildSampleNote('leo', 'green', 'Offer an account only after paying', { x: 362, y: 350 }),
+    buildSampleNote('leo', 'green', 'Ask to sign up only after paying', { x: 362, y: 350 }),
     buildSampleNote('amara', 'blue', 'Send the receipt by email too', {
       x: 366,
       y: 474,

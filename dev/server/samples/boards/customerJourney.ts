@@ -46,7 +46,7 @@ function buildMoodCurve(): SampleItem[] {
 function buildQuotes(): SampleItem[] {
   return [
     buildSampleNote('amara', 'yellow', '“A friend sent me the link”', { x: 7, y: 250 }),
-    buildSampleNote('leo', 'pink', '“Why do you need my birthday?”', { x: 129, y: 251 }),
+    buildSampleNote('leo', 'pink', '“Why so many questions?”', { x: 129, y: 251 }),
     buildSampleNote('amara', 'orange', '“It came a whole day early!”', { x: 251, y: 250 }),
     buildSampleNote('priya', 'yellow', '“I order again in two taps”', { x: 373, y: 251 }),
   ];

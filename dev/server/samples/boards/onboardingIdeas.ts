@@ -15,31 +15,31 @@ const VOTE_COLORS = [INK_COLORS.red, INK_COLORS.blue, INK_COLORS.green, INK_COLO
 
 function buildMindMap(): SampleItem[] {
   const topic = buildEllipse('A great first day', INK_COLORS.purple, {
-    x: 165,
+    x: 172,
     y: 128,
-    w: 150,
+    w: 136,
     h: 92,
   });
   const ideas = [
     buildSampleNote('leo', 'yellow', 'Start with a board, not a tour', {
-      x: 40,
+      x: 8,
       y: 0,
       rotation: -0.07,
     }),
     buildSampleNote('priya', 'orange', 'Invite a teammate in one tap', { x: 0, y: 124 }),
     buildSampleNote('jonas', 'blue', 'Sign in with the work account', {
-      x: 48,
+      x: 10,
       y: 248,
       rotation: 0.05,
     }),
     buildSampleNote('amara', 'pink', 'A welcome note from the team', {
-      x: 340,
+      x: 372,
       y: 0,
       rotation: 0.06,
     }),
     buildSampleNote('maya', 'purple', 'Three tips, shown when needed', { x: 380, y: 124 }),
     buildSampleNote('leo', 'green', 'Celebrate the first sticky note', {
-      x: 334,
+      x: 370,
       y: 248,
       rotation: -0.05,
     }),
@@ -48,9 +48,9 @@ function buildMindMap(): SampleItem[] {
     topic,
     ...ideas,
     ...ideas.map(idea => buildConnector(topic, idea, INK_COLORS.grey)),
-    ...tracePath(DOODLES.bulb, { ...PENS.orange, width: 3 }, { x: 210, y: 36, scale: 2.5 }),
-    ...traceText('under five', PENS.purple, { x: 184, y: 292, scale: 1.15, rotation: -0.05 }),
-    ...traceText('minutes?', PENS.purple, { x: 192, y: 319, scale: 1.15, rotation: -0.05 }),
+    ...tracePath(DOODLES.bulb, { ...PENS.orange, width: 3 }, { x: 210, y: 50, scale: 2.5 }),
+    ...traceText('under five', PENS.purple, { x: 184, y: 276, scale: 1.15, rotation: -0.05 }),
+    ...traceText('minutes?', PENS.purple, { x: 192, y: 303, scale: 1.15, rotation: -0.05 }),
   ];
 }
 
@@ -69,8 +69,8 @@ function buildTopPicks(): SampleItem[] {
     ...buildVotes(4, { x: 98, y: 508 }),
     ...buildVotes(3, { x: 212, y: 508 }),
     ...buildVotes(2, { x: 326, y: 508 }),
-    ...traceText('two votes', PENS.black, { x: 362, y: 470, scale: 1.1, rotation: -0.08 }),
-    ...traceText('each', PENS.black, { x: 388, y: 496, scale: 1.1, rotation: -0.08 }),
+    ...traceText('vote with', PENS.black, { x: 364, y: 470, scale: 1.1, rotation: -0.08 }),
+    ...traceText('a dot', PENS.black, { x: 386, y: 496, scale: 1.1, rotation: -0.08 }),
     ...tracePath('M104 574Q68 574 64 537M56 547L64 536L74 545', PENS.green),
     ...tracePath('M122 576L260 569', PENS.greenHighlighter),
     ...traceText('clear winner!', PENS.black, { x: 116, y: 582, scale: 1.25, rotation: -0.05 }),

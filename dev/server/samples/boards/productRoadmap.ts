@@ -26,7 +26,7 @@ function buildTimeline(): SampleItem[] {
     buildLockedFrame('This year', 0, { x: 0, y: 0, w: 480, h: 310 }),
     ...tracePath('M120 10V300M240 10V300M360 10V300', dividerPen),
     ...SEASONS.map((season, index) =>
-      buildLockedHeading(season, { x: 16 + index * 120, y: 14, w: 96, h: 22 }),
+      buildLockedHeading(season, { x: 16 + index * 120, y: 14, w: 96, h: 26 }),
     ),
     ...MILESTONES.map(({ label, color, x, w }, rowIndex) =>
       buildRectangle(label, color, { x, y: 52 + rowIndex * 50, w, h: 38 }),
@@ -45,7 +45,7 @@ function buildOpenQuestions(): SampleItem[] {
   return [
     buildLockedFrame('Risks', 1, { x: 0, y: 354, w: 232, h: 124 }),
     buildSampleNote('jonas', 'pink', 'Payment audit may run late', { x: 12, y: 366 }),
-    buildSampleNote('maya', 'orange', 'Half the team is away in August', { x: 121, y: 366 }),
+    buildSampleNote('maya', 'orange', 'Half of us are away in August', { x: 121, y: 366 }),
     buildLockedFrame('Later', 2, { x: 248, y: 354, w: 232, h: 124 }),
     buildSampleNote('priya', 'yellow', 'Gift cards and wish lists', { x: 260, y: 366 }),
     buildSampleNote('leo', 'blue', 'Order from your watch', { x: 369, y: 366 }),

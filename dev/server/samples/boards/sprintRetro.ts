@@ -46,50 +46,51 @@ function buildProblemsAndActions(): SampleItem[] {
   const flakyTests = buildSampleNote('jonas', 'pink', 'Flaky tests block our merges', {
     x: 12,
     y: 284,
+    rotation: -0.02,
   });
   const lateSpecs = buildSampleNote('amara', 'orange', 'Specs land too late in the sprint', {
     x: 12,
-    y: 392,
+    y: 410,
   });
   const fixTests = buildSampleNote('leo', 'blue', 'Fix the ten flakiest tests first', {
     x: 261,
-    y: 284,
+    y: 304,
   });
   const readSpecs = buildSampleNote('maya', 'purple', 'Read specs together on Monday', {
     x: 261,
-    y: 392,
+    y: 412,
   });
   return [
-    buildLockedFrame('To improve', 1, { x: 0, y: 273, w: 124, h: 230 }),
-    buildLockedFrame('Actions', 2, { x: 250, y: 273, w: 230, h: 230 }),
+    buildLockedFrame('To improve', 1, { x: 0, y: 273, w: 124, h: 250 }),
+    buildLockedFrame('Actions', 2, { x: 250, y: 293, w: 230, h: 230 }),
     flakyTests,
     lateSpecs,
     fixTests,
     readSpecs,
-    buildSampleNote('priya', 'purple', 'Add a merge queue', { x: 369, y: 284 }),
-    buildSampleNote('jonas', 'blue', 'Demo every Friday', { x: 370, y: 392 }),
+    buildSampleNote('priya', 'purple', 'Add a merge queue', { x: 369, y: 304 }),
+    buildSampleNote('jonas', 'blue', 'Demo every Friday', { x: 370, y: 412 }),
     buildConnector(flakyTests, fixTests, INK_COLORS.black),
     buildConnector(lateSpecs, readSpecs, INK_COLORS.black),
     ...tracePath('M21 312Q55 309 90 310', PENS.red),
     ...traceText('yes!', PENS.green, { x: 160, y: 317, scale: 1.35, rotation: -0.18 }),
-    ...tracePath(DOODLES.check, { ...PENS.green, width: 3 }, { x: 328, y: 352 }),
+    ...tracePath(DOODLES.check, { ...PENS.green, width: 3 }, { x: 328, y: 372 }),
   ];
 }
 
 function buildKudos(): SampleItem[] {
   return [
-    buildLockedFrame('Kudos', 3, { x: 0, y: 546, w: 480, h: 180 }),
-    ...tracePath('M166 588L300 580', PENS.yellowHighlighter),
+    buildLockedFrame('Kudos', 3, { x: 0, y: 560, w: 480, h: 166 }),
+    ...tracePath('M166 592L300 584', PENS.yellowHighlighter),
     ...traceText(
       'thank you!',
       { ...PENS.black, width: 3 },
-      { x: 160, y: 594, scale: 1.5, rotation: -0.06 },
+      { x: 160, y: 598, scale: 1.5, rotation: -0.06 },
     ),
-    ...tracePath(DOODLES.heart, PENS.pink, { x: 324, y: 563, scale: 1.2, rotation: 0.15 }),
-    buildSampleNote('leo', 'pink', 'Amara, for the calmest release ever', { x: 16, y: 613 }),
-    buildSampleNote('maya', 'yellow', 'Leo, for the new setup guide', { x: 132, y: 612 }),
+    ...tracePath(DOODLES.heart, PENS.pink, { x: 324, y: 570, scale: 1.2, rotation: 0.15 }),
+    buildSampleNote('leo', 'pink', 'Amara, for the calmest release ever', { x: 16, y: 615 }),
+    buildSampleNote('maya', 'yellow', 'Leo, for the new setup guide', { x: 132, y: 614 }),
     buildSampleNote('priya', 'green', 'Jonas, for every quick review', { x: 248, y: 614 }),
-    buildSampleNote('jonas', 'orange', 'Maya, for running this retro', { x: 364, y: 612 }),
+    buildSampleNote('jonas', 'orange', 'Maya, for running this retro', { x: 364, y: 614 }),
     ...tracePath(DOODLES.star, PENS.orange, { x: 199, y: 681 }),
     ...tracePath(DOODLES.smile, PENS.black, { x: 317, y: 683, scale: 0.9 }),
   ];

@@ -5,7 +5,6 @@ import { rgb, type PDFFont, type PDFPage } from 'pdf-lib';
 export const PAGE = { width: 360, height: 496, left: 24, right: 336 };
 
 const COLORS = {
-  white: rgb(1, 1, 1),
   black: rgb(0.07, 0.09, 0.11),
   grey: rgb(0.36, 0.4, 0.45),
   paleGrey: rgb(0.85, 0.87, 0.9),

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { useHasNetwork } from '../../../shared/platform/deviceState';
 import { ConfirmDialog } from '../../../shared/ui/ConfirmDialog';
 import { useToasts } from '../../../shared/ui/toasts';
-import { useSyncEngine } from '../../sync/SyncEngineContext';
 import { describeRequestError } from '../api/describeRequestError';
+import { useProjectListState } from '../hooks/useProjectListState';
 import { useRemoveProject } from '../hooks/useProjectMutations';
 import type { ProjectModalProps } from '../types';
 
@@ -25,10 +24,9 @@ export function RemoveProjectDialog({
   const hasNetwork = useHasNetwork();
   const removalKind = project.role === 'owner' ? 'delete' : 'leave';
   const removal = useRemoveProject(project.id, removalKind);
-  const pendingOpCount = useStore(
-    useSyncEngine().projectList,
-    ({ entries }) => entries.find(entry => entry.project.id === project.id)?.pendingOpCount ?? 0,
-  );
+  const { entries } = useProjectListState();
+  const pendingOpCount =
+    entries.find(entry => entry.project.id === project.id)?.pendingOpCount ?? 0;
   const { name } = project;
   const message = t(`${removalKind}.message`, { name });
 

@@ -7,12 +7,13 @@ import { useDeviceStateStore } from '../../../shared/platform/deviceState';
 import { useSyncEngine } from '../../sync/SyncEngineContext';
 import type { ProjectListEntry } from '../../sync/types';
 import { fetchProjects } from '../api/projectsApi';
+import { useProjectListState } from './useProjectListState';
 import { PROJECT_LIST_KEY } from './useProjectMutations';
 
 const POLL_INTERVAL_MS = 30_000;
 const RETRY_INTERVAL_MS = 5_000;
 
-export interface ProjectListResult {
+interface ProjectListResult {
   entries: ProjectListEntry[];
   /** False until this device has a list to show, from the server or from disk. */
   hasList: boolean;
@@ -27,7 +28,7 @@ export interface ProjectListResult {
 export function useProjectList(): ProjectListResult {
   const { accountKey, httpClient } = useAccount();
   const syncEngine = useSyncEngine();
-  const { entries, hasFetchedList } = useStore(syncEngine.projectList);
+  const { entries, hasFetchedList } = useProjectListState();
   const { hasNetwork, isForeground } = useStore(useDeviceStateStore());
   const isFocused = useIsFocused();
   const isMutating = useIsMutating({ mutationKey: PROJECT_LIST_KEY }) > 0;

@@ -49,7 +49,7 @@ export function useRenameProject(projectId: string): UseMutationResult<void, Err
 }
 
 /** An owner deletes a project for all members; any other member leaves it. */
-export type RemovalKind = 'delete' | 'leave';
+type RemovalKind = 'delete' | 'leave';
 
 /** Ends the user's access to the project on the server, then removes its local data. */
 export function useRemoveProject(

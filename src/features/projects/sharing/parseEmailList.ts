@@ -4,7 +4,7 @@ import { emailSchema } from '@inkhall/core/protocol/accounts';
 const NAMED_ADDRESS_PATTERN = /(?:^|[\s,;])(?:"[^"]*"\s*|[^,;<>@"]*)<([^<>]*)>/g;
 const SEPARATOR_PATTERN = /mailto:|[\s,;<>，；、]/i;
 
-export type EmailListResult =
+type EmailListResult =
   { isValid: true; emails: string[] } | { isValid: false; invalidText: string };
 
 /** Returns the distinct normalised addresses in `text`, or its first part that is not an address. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../../shared/ui/ConfirmDialog';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { useToasts } from '../../../shared/ui/toasts';
-import { formatByteSize } from '../../../shared/utils/formatByteSize';
+import { formatByteSize } from '@inkhall/core/text/formatByteSize';
 import { useLocalCache } from '../hooks/useLocalCache';
 import { usePendingOpCount } from '../hooks/usePendingOpCount';
 

@@ -1,8 +1,7 @@
-import { useStore } from 'zustand';
-import { useSyncEngine } from '../../sync/SyncEngineContext';
+import { sumBy } from 'es-toolkit';
+import { useProjectListState } from '../../projects/hooks/useProjectListState';
 
 /** Returns the number of unsynced edits in all of the account's projects. */
 export function usePendingOpCount(): number {
-  const syncEngine = useSyncEngine();
-  return useStore(syncEngine.projectList, () => syncEngine.countPendingOps());
+  return sumBy(useProjectListState().entries, entry => entry.pendingOpCount);
 }
