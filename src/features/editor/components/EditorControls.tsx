@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useStore } from 'zustand';
+import { useToastOffset } from '../../../shared/ui/toasts';
+import { CanvasControls } from './controls/CanvasControls';
+import { KeyboardBar } from './controls/KeyboardBar';
+import type { ToolbarProps } from './controls/Toolbar';
+
+/** The controls along the bottom edge of the canvas. The parent must end above the keyboard. */
+export function EditorControls(toolbarProps: ToolbarProps): ReactElement {
+  const { editor } = toolbarProps;
+  const draft = useStore(editor.state, state => state.textDraft);
+  useToastOffset(useStore(editor.state, state => state.controlsHeight));
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const controlsHeight = nativeEvent.layout.height;
+    editor.state.setState({ controlsHeight });
+    editor.canvas.setControlInsets({ bottom: controlsHeight });
+  }
+
+  return (
+    <View onLayout={handleLayout} style={styles.controls}>
+      {draft ? <KeyboardBar editor={editor} draft={draft} /> : <CanvasControls {...toolbarProps} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+});

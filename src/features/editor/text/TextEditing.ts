@@ -1,0 +1,133 @@
+import { applyPatch } from '@inkhall/core/protocol/applyOp';
+import type { ItemEdit, ItemPatch } from '@inkhall/core/protocol/ops';
+import { getItemText } from '@inkhall/core/text/itemText';
+import { canWriteProject } from '../canWriteProject';
+import { buildCreateEdit, buildDeleteEdit, buildUpdateEdits } from '../items/itemEdits';
+import type { Editor } from '../types';
+import {
+  canHoldText,
+  countExcessCodePoints,
+  getDraftPatch,
+  parseStoredDraft,
+  type TextDraft,
+} from './textDraft';
+
+const DRAFT_STORAGE_KEY = 'textDraft';
+
+/** A text item without text would be invisible, so it is deleted or never created. */
+function buildDraftEdits(draft: TextDraft): ItemEdit[] {
+  const { item, isNewItem, text } = draft;
+  if (item.type === 'text' && text.trim() === '') {
+    return isNewItem ? [] : [buildDeleteEdit(item)];
+  }
+  const patch = getDraftPatch(draft);
+  return isNewItem
+    ? [buildCreateEdit(applyPatch(item, patch))]
+    : buildUpdateEdits([item], () => patch);
+}
+
+/** Owns the text draft. Each change is stored, so the draft survives termination of the app. */
+export class TextEditing {
+  constructor(private readonly editor: Editor) {}
+
+  openDraft(textDraft: TextDraft): void {
+    const { editor } = this;
+    if (this.commitDraft()) {
+      editor.selectItems([textDraft.item.id]);
+      editor.state.setState({ textDraft });
+      editor.canvas.setEditedItemId(textDraft.item.id);
+    }
+  }
+
+  /** Ignores a late event from the input of a draft that is already committed. */
+  setDraftText(itemId: string, text: string): void {
+    const draft = this.getDraft();
+    if (draft?.item.id === itemId) {
+      this.saveDraft({ ...draft, text });
+    }
+  }
+
+  patchDraftItem(patch: ItemPatch): void {
+    const draft = this.getDraft();
+    if (draft?.isNewItem) {
+      this.saveDraft({ ...draft, item: applyPatch(draft.item, patch) });
+    } else if (draft) {
+      this.editor.applyEdits(buildUpdateEdits([draft.item], () => patch));
+    }
+  }
+
+  /** Writes the draft as one undo step. Returns false when it stays open, because it is too long or was refused. */
+  commitDraft(): boolean {
+    const { editor } = this;
+    const draft = this.getDraft();
+    if (draft === null) {
+      return true;
+    }
+    if (countExcessCodePoints(draft.text) > 0) {
+      editor.notices.emit('textTooLong');
+      return false;
+    }
+    this.closeDraft();
+    const isRefused = draft.text !== draft.initialText && !this.submitDraft(draft);
+    // After a loss of write access, the session stores the refused text and shows it in a notice.
+    if (isRefused && canWriteProject(editor.session.state.getState())) {
+      this.openDraft(draft);
+      return false;
+    }
+    editor.session.localState.setValue(DRAFT_STORAGE_KEY, null);
+    return true;
+  }
+
+  /** Ends editing even when the draft cannot be committed, in which case it stays in storage. */
+  endEditing(): void {
+    if (!this.commitDraft()) {
+      this.closeDraft();
+    }
+  }
+
+  restoreDraft(): void {
+    const draft = parseStoredDraft(this.editor.session.localState.getValue(DRAFT_STORAGE_KEY));
+    if (draft !== null) {
+      this.openDraft(draft);
+      this.refreshDraftItem();
+    }
+  }
+
+  /** Follows the item in the scene. Committing after its deletion makes the session offer the text as a new note. */
+  refreshDraftItem(): void {
+    const draft = this.getDraft();
+    const item = draft && this.editor.canvas.scene.getItem(draft.item.id);
+    if (draft === null || item === draft.item) {
+      return;
+    }
+    if (item && canHoldText(item)) {
+      this.editor.state.setState({ textDraft: { ...draft, item, isNewItem: false } });
+    } else if (!draft.isNewItem) {
+      this.commitDraft();
+    }
+  }
+
+  private getDraft(): TextDraft | null {
+    return this.editor.state.getState().textDraft;
+  }
+
+  private saveDraft(textDraft: TextDraft): void {
+    this.editor.state.setState({ textDraft });
+    this.editor.session.localState.setValue(DRAFT_STORAGE_KEY, textDraft);
+  }
+
+  private closeDraft(): void {
+    this.editor.canvas.setEditedItemId(null);
+    this.editor.state.setState({ textDraft: null });
+  }
+
+  private submitDraft(draft: TextDraft): boolean {
+    const isAccepted = this.editor.applyEdits(buildDraftEdits(draft));
+    const text = getItemText(draft.item);
+    const isRemoteText = ![draft.initialText, draft.text, ''].includes(text);
+    if (isAccepted && isRemoteText) {
+      this.editor.session.reportLostText({ reason: 'replaced', text, item: draft.item });
+    }
+    return isAccepted;
+  }
+}

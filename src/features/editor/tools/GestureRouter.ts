@@ -1,0 +1,123 @@
+import { getDistance } from '@inkhall/core/geometry/points';
+import type { CanvasPointer, PointerHandler } from '../../canvas/types';
+import type { Editor } from '../types';
+import { EdgeScroller } from './EdgeScroller';
+import { getActiveTool } from './getActiveTool';
+import type { Drag, Press, Tool } from './types';
+
+/** In screen points. */
+const DRAG_THRESHOLD = 6;
+const DOUBLE_TAP_DISTANCE = 32;
+
+export const LONG_PRESS_DURATION_MS = 400;
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
+interface ActiveGesture {
+  tool: Tool;
+  state: Press | Drag;
+  downPointer: CanvasPointer;
+  isLongPress: boolean;
+  longPressTimer: ReturnType<typeof setTimeout>;
+  edgeScroller?: EdgeScroller;
+}
+
+/** Turns the canvas's pointer events into the taps, long presses and drags of the active tool. */
+export class GestureRouter implements PointerHandler {
+  private gesture: ActiveGesture | null = null;
+  private previousTap: { tool: Tool; upPointer: CanvasPointer } | null = null;
+
+  constructor(private readonly editor: Editor) {}
+
+  onPointerDown(pointer: CanvasPointer): void {
+    const tool = getActiveTool(this.editor.state.getState());
+    this.gesture = {
+      tool,
+      state: tool(this.editor, pointer),
+      downPointer: pointer,
+      isLongPress: false,
+      longPressTimer: setTimeout(() => this.handleLongPress(), LONG_PRESS_DURATION_MS),
+    };
+    this.onPointerMove(pointer);
+  }
+
+  onPointerMove(pointer: CanvasPointer): void {
+    const { gesture } = this;
+    if (gesture?.state.kind === 'drag') {
+      gesture.state.updateDrag(pointer);
+      gesture.edgeScroller?.trackPointer(pointer);
+    } else if (
+      gesture?.state.kind === 'press' &&
+      getDistance(gesture.downPointer.screenPoint, pointer.screenPoint) > DRAG_THRESHOLD
+    ) {
+      this.enterDrag(gesture, gesture.state.startDrag());
+      this.onPointerMove(pointer);
+    }
+  }
+
+  onPointerUp(pointer: CanvasPointer): void {
+    this.onPointerMove(pointer);
+    this.endGesture(gesture => {
+      if (gesture.state.kind === 'drag') {
+        gesture.state.commitDrag();
+      } else if (!gesture.isLongPress) {
+        const isDoubleTap = this.isSecondTap(gesture);
+        this.previousTap = isDoubleTap ? null : { tool: gesture.tool, upPointer: pointer };
+        gesture.state.handleTap(isDoubleTap);
+      }
+    });
+  }
+
+  onPointerCancel(): void {
+    this.endGesture(({ state }) => {
+      if (state.kind === 'drag') {
+        state.cancelDrag?.();
+      }
+    });
+  }
+
+  private handleLongPress(): void {
+    const { gesture } = this;
+    if (gesture?.state.kind === 'press' && gesture.state.handleLongPress) {
+      gesture.isLongPress = true;
+      gesture.state.handleLongPress();
+    }
+  }
+
+  private enterDrag(gesture: ActiveGesture, drag: Drag | null): void {
+    this.previousTap = null;
+    if (drag === null) {
+      this.endGesture(() => this.editor.canvas.startPointerPan());
+      return;
+    }
+    gesture.state = drag;
+    if (drag.hasEdgeScrolling) {
+      gesture.edgeScroller = new EdgeScroller(this.editor.canvas, gesture.downPointer, pointer =>
+        drag.updateDrag(pointer),
+      );
+    }
+  }
+
+  private isSecondTap({ tool, downPointer }: ActiveGesture): boolean {
+    if (this.previousTap?.tool !== tool) {
+      return false;
+    }
+    const { timestampMs, screenPoint } = this.previousTap.upPointer;
+    return (
+      downPointer.timestampMs - timestampMs <= DOUBLE_TAP_INTERVAL_MS &&
+      getDistance(screenPoint, downPointer.screenPoint) <= DOUBLE_TAP_DISTANCE
+    );
+  }
+
+  /** Returns to the idle state before `finishGesture` runs, since a tool change inside it cancels the active gesture. */
+  private endGesture(finishGesture: (gesture: ActiveGesture) => void): void {
+    const { gesture } = this;
+    if (gesture === null) {
+      return;
+    }
+    this.gesture = null;
+    clearTimeout(gesture.longPressTimer);
+    gesture.edgeScroller?.stopScrolling();
+    finishGesture(gesture);
+    this.editor.preview.endGesture();
+  }
+}
