@@ -1,4 +1,5 @@
 import type { LoginRequest } from '@inkhall/core/protocol/accounts';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import { createStore } from 'zustand';
 import type { Account } from '../../../shared/api/account';
@@ -40,8 +41,9 @@ export class AuthService {
   readonly state = createStore(() => SIGNED_OUT_STATE);
   private readonly authApi: AuthApi;
   private readonly sessionRecord: StoredValue<z.infer<typeof sessionRecordSchema>>;
+  /** Orders all changes of `sessionRecord`, so that a late refresh cannot undo a Sign out. */
+  private readonly enqueueRecordChange = pLimit(1);
   private session: Session | null = null;
-  private backgroundCleanup = Promise.resolve();
   private unsubscribeFromConnection?: () => void;
 
   constructor(private readonly dependencies: AuthDependencies) {
@@ -54,7 +56,7 @@ export class AuthService {
   async start(): Promise<void> {
     const { connection, logger } = this.dependencies;
     const record = await this.sessionRecord.readValue(logger);
-    if (record?.status === 'signedIn' && this.isCurrentServer(record.serverId)) {
+    if (record?.status === 'signedIn' && connection.isCurrentServer(record.serverId)) {
       this.openSession(record.serverId, record.tokens);
     } else if (record !== null) {
       this.endSession(SIGNED_OUT_STATE);
@@ -80,49 +82,56 @@ export class AuthService {
   }
 
   /**
-   * Ends the session and removes the account's local data, pending ops included. Rejects, and
-   * changes nothing, when the keystore cannot be written.
+   * Ends the session and starts removing the account's local data, pending ops included.
+   * Rejects, and changes nothing, when the keystore cannot be written.
    */
-  async signOut(): Promise<void> {
-    const { account } = this.state.getState();
-    if (account === null) {
-      return;
-    }
-    await this.sessionRecord.writeValue({ status: 'signingOut', accountKey: account.accountKey });
-    this.session?.revokeTokens();
-    this.endSession(SIGNED_OUT_STATE);
-    await this.backgroundCleanup;
-  }
-
-  private isCurrentServer(serverId: string): boolean {
-    return this.dependencies.connection.state.getState().serverConfig?.id === serverId;
+  signOut(): Promise<void> {
+    return this.enqueueRecordChange(async () => {
+      const accountKey = this.state.getState().account?.accountKey;
+      if (accountKey !== undefined) {
+        await this.sessionRecord.writeValue({ status: 'signingOut', accountKey });
+        this.session?.revokeTokens();
+        this.endSession(SIGNED_OUT_STATE);
+      }
+    });
   }
 
   private async signIn(requestTokens: () => Promise<Tokens>): Promise<void> {
-    const serverId = this.dependencies.connection.getServerConfig().id;
-    // A removal that ran after this sign-in would delete the new session's pending ops.
-    await this.backgroundCleanup;
-    await this.removeEndedSession();
-    const tokens = await requestTokens();
-    if (this.isCurrentServer(serverId)) {
-      await this.sessionRecord.writeValue({ status: 'signedIn', serverId, tokens });
-      this.openSession(serverId, tokens);
+    const { connection } = this.dependencies;
+    const serverId = connection.getServerConfig().id;
+    if (connection.state.getState().blockReason !== null) {
+      await connection.checkServer();
     }
+    const tokens = await requestTokens();
+    await this.enqueueRecordChange(async () => {
+      // Repeats a removal that failed, before the new record replaces `signingOut`.
+      await this.removeEndedSession();
+      if (connection.isCurrentServer(serverId)) {
+        await this.sessionRecord.writeValue({ status: 'signedIn', serverId, tokens });
+        this.openSession(serverId, tokens);
+      }
+    });
   }
 
   private openSession(serverId: string, initialTokens: Tokens): void {
     const { connection, deviceState, logger } = this.dependencies;
     const { user } = initialTokens;
-    this.session?.close();
-    this.session = new Session(initialTokens, {
+    const session = new Session(initialTokens, {
       authApi: this.authApi,
       deviceState,
       logger,
-      saveTokens: tokens => this.sessionRecord.writeValue({ status: 'signedIn', serverId, tokens }),
+      saveTokens: tokens =>
+        this.enqueueRecordChange(async () => {
+          if (this.session === session) {
+            await this.sessionRecord.writeValue({ status: 'signedIn', serverId, tokens });
+          }
+        }),
       onRefreshRefused: () => this.endSession({ account: null, expiredSessionEmail: user.email }),
     });
+    this.session?.close();
+    this.session = session;
     this.state.setState({
-      account: createAccount(connection, this.session, user),
+      account: createAccount(connection, session, user),
       expiredSessionEmail: null,
     });
   }
@@ -131,7 +140,7 @@ export class AuthService {
     this.session?.close();
     this.session = null;
     this.state.setState(nextState);
-    this.backgroundCleanup = this.removeEndedSession().catch((error: unknown) =>
+    this.enqueueRecordChange(() => this.removeEndedSession()).catch((error: unknown) =>
       this.dependencies.logger.logError('Removing the ended session failed', error),
     );
   }

@@ -5,8 +5,10 @@ import {
   type CapabilityRecord,
 } from '@inkhall/core/protocol/capabilities';
 import type { AxiosInstance } from 'axios';
+import { URL } from 'react-native-url-polyfill';
 import { ConnectionError } from '../service/ConnectionError';
 import { parsePinnableUrl } from '../service/serverAddress';
+import { getApiOrigins, type ServerConfig } from '../service/serverConfig';
 
 /** Read before the rest, whose shape may differ in another major version. */
 const recordHeaderSchema = capabilityRecordSchema.pick({ apiVersion: true, deployment: true });
@@ -60,7 +62,12 @@ export async function fetchCapabilityRecord(
   return parseCapabilityRecord(response.data);
 }
 
-/** Completes a pinned TLS handshake with `origin`. Any HTTP status proves that its key matches. */
-export async function probeOrigin(httpClient: AxiosInstance, origin: string): Promise<void> {
-  await httpClient.head(origin, { validateStatus: null });
+/** Checks the keys of the API hosts that do not serve the record. Any HTTP status proves a match. */
+export async function probeApiOrigins(
+  httpClient: AxiosInstance,
+  serverConfig: ServerConfig,
+): Promise<void> {
+  const baseOrigin = new URL(serverConfig.baseUrl).origin;
+  const otherOrigins = getApiOrigins(serverConfig).filter(origin => origin !== baseOrigin);
+  await Promise.all(otherOrigins.map(origin => httpClient.head(origin, { validateStatus: null })));
 }

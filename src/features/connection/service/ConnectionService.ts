@@ -11,7 +11,7 @@ import {
 } from '../../../shared/platform/transport';
 import type { PlatformServices } from '../../../shared/platform/types';
 import { generateId } from '../../../shared/utils/generateId';
-import { fetchCapabilityRecord, probeOrigin } from '../api/capabilities';
+import { fetchCapabilityRecord, probeApiOrigins } from '../api/capabilities';
 import { createHttpClient } from '../api/httpClient';
 import { ConnectionError, toConnectionError, type ConnectionFailure } from './ConnectionError';
 import { parseServerAddress } from './serverAddress';
@@ -72,7 +72,7 @@ export class ConnectionService {
     this.state.setState(restoredState);
     if (serverConfig !== null) {
       await this.applyPins(serverConfig).catch((error: unknown) =>
-        this.recordFailure(serverConfig, error),
+        this.recordFailure(serverConfig.id, error),
       );
     }
     this.unsubscribeFromDevice = deviceState.subscribe(() => this.checkServerWhenActive());
@@ -89,27 +89,39 @@ export class ConnectionService {
     await this.applyPins(null);
     const unpinnedRecord = await fetchCapabilityRecord(this.unguardedClient, baseUrl);
     const identity = { id: generateId(), baseUrl, addedAt: new Date().toISOString() };
-    await this.adoptServerConfig(await this.fetchPinnedConfig({ ...unpinnedRecord, ...identity }));
+    const serverConfig = await this.fetchPinnedConfig({ ...unpinnedRecord, ...identity });
+    await this.applyPins(serverConfig);
+    await this.storedState.writeValue({ serverConfig, blockReason: null });
+    this.state.setState({ serverConfig, blockReason: null });
   }
 
   /** Reads the capability record under the stored pins, adopts it and lifts any block. */
   async checkServer(): Promise<void> {
-    const serverConfig = this.getServerConfig();
+    const storedConfig = this.getServerConfig();
     try {
-      const latestConfig = await this.fetchPinnedConfig(serverConfig);
-      if (this.isCurrentServer(serverConfig)) {
-        await this.adoptServerConfig(latestConfig);
+      const serverConfig = await this.fetchPinnedConfig(storedConfig);
+      if (!this.isCurrentServer(serverConfig.id)) {
+        return;
       }
+      await this.applyPins(serverConfig);
+      if (this.state.getState().blockReason === 'pinMismatch') {
+        await probeApiOrigins(this.unguardedClient, serverConfig);
+      }
+      this.updateState(serverConfig.id, { serverConfig, blockReason: null });
     } catch (error) {
-      this.recordFailure(serverConfig, error);
+      this.recordFailure(storedConfig.id, error);
       throw error;
     }
   }
 
   async removeServer(): Promise<void> {
-    this.previousBaseUrl = this.getServerConfig().baseUrl;
     await this.storedState.writeValue(null);
+    this.previousBaseUrl = this.state.getState().serverConfig?.baseUrl ?? this.previousBaseUrl;
     this.state.setState(DISCONNECTED_STATE);
+  }
+
+  isCurrentServer(serverId: string): boolean {
+    return this.state.getState().serverConfig?.id === serverId;
   }
 
   getServerConfig(): ServerConfig {
@@ -130,7 +142,7 @@ export class ConnectionService {
     try {
       return await this.dependencies.platform.transport.httpAdapter(request);
     } catch (error) {
-      this.recordFailure(serverConfig, error);
+      this.recordFailure(serverConfig.id, error);
       throw error;
     }
   };
@@ -147,10 +159,6 @@ export class ConnectionService {
       throw new TransportError('unreachable', `blockReason is ${blockReason}`);
     }
     return this.getServerConfig();
-  }
-
-  private isCurrentServer({ id }: ServerConfig): boolean {
-    return this.state.getState().serverConfig?.id === id;
   }
 
   private checkServerWhenActive(): void {
@@ -172,21 +180,6 @@ export class ConnectionService {
     };
   }
 
-  private async adoptServerConfig(serverConfig: ServerConfig): Promise<void> {
-    await this.applyPins(serverConfig);
-    if (this.state.getState().blockReason === 'pinMismatch') {
-      // The mismatch may have come from another host than the one that served the record.
-      const baseOrigin = new URL(serverConfig.baseUrl).origin;
-      const otherOrigins = getApiOrigins(serverConfig).filter(origin => origin !== baseOrigin);
-      await Promise.all(otherOrigins.map(origin => probeOrigin(this.unguardedClient, origin)));
-      if (!this.isCurrentServer(serverConfig)) {
-        return;
-      }
-    }
-    await this.storedState.writeValue({ serverConfig, blockReason: null });
-    this.state.setState({ serverConfig, blockReason: null });
-  }
-
   /** Skips an unchanged list, because new pins close every pooled connection. */
   private async applyPins(serverConfig: ServerConfig | null): Promise<void> {
     const pinnedKeysByHostname = serverConfig === null ? {} : getPinnedKeysByHostname(serverConfig);
@@ -203,18 +196,23 @@ export class ConnectionService {
     }
   }
 
-  private recordFailure(serverConfig: ServerConfig, error: unknown): void {
+  private recordFailure(serverId: string, error: unknown): void {
     const blockReason = blockReasonSchema.safeParse(toConnectionError(error).failure).data;
-    const hasIdentityChanged = this.state.getState().blockReason === 'pinMismatch';
-    if (blockReason === undefined || hasIdentityChanged || !this.isCurrentServer(serverConfig)) {
+    if (blockReason !== undefined && this.state.getState().blockReason !== 'pinMismatch') {
+      this.updateState(serverId, { blockReason });
+    }
+  }
+
+  /** Ignores the late result of a request to a removed server. */
+  private updateState(serverId: string, change: Partial<ConnectionState>): void {
+    if (!this.isCurrentServer(serverId)) {
       return;
     }
-    this.state.setState({ blockReason });
+    const { logger } = this.dependencies;
+    this.state.setState(change);
     this.storedState
       .writeValue(this.state.getState())
-      .catch((writeError: unknown) =>
-        this.dependencies.logger.logError('Storing blockReason failed', writeError),
-      );
+      .catch((error: unknown) => logger.logError('Storing the connection state failed', error));
   }
 }
 
