@@ -34,18 +34,7 @@ async function writeFilePart({ file }: MultipartFile, filePath: string): Promise
   await pipeline(file, createWriteStream(filePath, { flush: true, mode: 0o600 }));
 }
 
-/** Streams the multipart part `file` to `filePath`, and reads the part `id`. */
-export async function receiveUpload(
-  request: FastifyRequest,
-  filePath: string,
-): Promise<ReceivedUpload> {
-  if (!request.isMultipart()) {
-    throw new HttpError('invalid_request', 'Expected multipart/form-data with parts id and file');
-  }
-  if (Number(request.headers['content-length']) > MAX_FILE_BYTES + MAX_MULTIPART_OVERHEAD_BYTES) {
-    throw createTooLargeError();
-  }
-
+async function readParts(request: FastifyRequest, filePath: string): Promise<ReceivedUpload> {
   let assetId: string | undefined;
   let fileName: string | undefined;
   for await (const part of request.parts({ limits: MULTIPART_LIMITS })) {
@@ -57,10 +46,26 @@ export async function receiveUpload(
     }
   }
   if (!assetId || !fileName) {
-    throw new HttpError(
-      'invalid_request',
-      'Expected a UUID in part id and a named file in part file',
-    );
+    throw new HttpError('invalid_request', 'Expected a UUID in part id and a file in part file');
   }
   return { assetId, fileName: normalizeFileName(fileName), filePath };
+}
+
+/** Streams the multipart part `file` to `filePath`, and reads the part `id`. */
+export async function receiveUpload(
+  request: FastifyRequest,
+  filePath: string,
+): Promise<ReceivedUpload> {
+  if (Number(request.headers['content-length']) > MAX_FILE_BYTES + MAX_MULTIPART_OVERHEAD_BYTES) {
+    throw createTooLargeError();
+  }
+  try {
+    return await readParts(request, filePath);
+  } catch (error) {
+    const isDiskError = error instanceof Error && 'syscall' in error;
+    if (error instanceof HttpError || isDiskError) {
+      throw error;
+    }
+    throw new HttpError('invalid_request', `The multipart body is invalid: ${String(error)}`);
+  }
 }

@@ -4,6 +4,8 @@ import type { ServerContext } from '../context';
 import { ConversionCache } from '../conversion/ConversionCache';
 import { removeTemporaryDirectories } from '../conversion/temporaryDirectories';
 import type { App } from '../http/types';
+import { BoardRenderer } from './BoardRenderer';
+import { registerRenderingRoutes } from './renderingRoutes';
 
 const MAX_CONVERSION_CACHE_BYTES = 2 * 1024 ** 3;
 
@@ -17,7 +19,9 @@ export async function registerFileRoutes(app: App, context: ServerContext): Prom
     logger: app.log,
   });
   const converter = new AssetConverter(assetDirectory, cache);
-  app.addHook('onClose', () => converter.close());
+  const renderer = new BoardRenderer(context, cache, converter);
+  app.addHook('onClose', () => Promise.all([renderer.close(), converter.close()]));
 
   registerAssetRoutes(app, context, converter);
+  registerRenderingRoutes(app, context.store, renderer);
 }

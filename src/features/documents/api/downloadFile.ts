@@ -3,8 +3,8 @@ import { ApiError } from '../../../shared/api/ApiError';
 import type { FileStorage } from '../../../shared/platform/files';
 import { STALL_TIMEOUT_MS, sendTransferRequest, type TransferOptions } from './sendTransferRequest';
 
-/** React Native buffers a whole response in memory, so files arrive in ranges of this size. */
-export const RANGE_BYTES = 2 * 1024 * 1024;
+/** React Native buffers a whole response and decodes it on the JavaScript thread. */
+export const RANGE_BYTES = 1024 * 1024;
 
 /** The server converts or renders a file before it sends the first byte. */
 const FIRST_BYTE_TIMEOUT_MS = 120_000;

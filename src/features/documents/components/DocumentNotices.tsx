@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Banner } from '../../../shared/ui/Banner';
-import { formatByteSize } from '../../../shared/utils/formatByteSize';
+import { formatByteSize } from '@inkhall/core/text/formatByteSize';
 import type { DocumentController } from '../board/documentController';
 
 /** The banner that says why Insert document added nothing. */

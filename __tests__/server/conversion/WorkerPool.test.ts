@@ -1,0 +1,31 @@
+import path from 'node:path';
+import { WorkerPool } from '@inkhall/server/conversion/WorkerPool';
+
+const SCRIPT_PATH = path.join(__dirname, 'testWorker.ts');
+
+let pool;
+
+afterEach(() => pool.close());
+
+test('refuses a task that exceeds timeoutMs', async () => {
+  pool = new WorkerPool(SCRIPT_PATH, 1, 500);
+
+  await expect(pool.runTask('blockForever')).rejects.toMatchObject({
+    code: 'too_large',
+    message: expect.stringContaining('timeoutMs'),
+  });
+});
+
+test('replaces a worker that crashed', async () => {
+  pool = new WorkerPool(SCRIPT_PATH, 1);
+  await expect(pool.runTask('crashProcess')).rejects.toMatchObject({ code: 'too_large' });
+
+  expect(await pool.runTask('getProcessId')).toBeGreaterThan(0);
+});
+
+test("does not pass the server's environment to a worker", async () => {
+  process.env.DATABASE_URL = 'postgres://example.invalid';
+  pool = new WorkerPool(SCRIPT_PATH, 1);
+
+  expect(await pool.runTask('readEnvironment', 'DATABASE_URL')).toBeNull();
+});

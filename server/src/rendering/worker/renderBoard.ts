@@ -1,0 +1,113 @@
+import { open, writeFile } from 'node:fs/promises';
+import { THEME_COLORS } from '@inkhall/core/design/themeColors';
+import { drawItems } from '@inkhall/core/drawing/drawItems';
+import type { DrawOptions } from '@inkhall/core/drawing/types';
+import type { Size } from '@inkhall/core/geometry/types';
+import type { DocumentItem } from '@inkhall/core/protocol/boardItems';
+import { canvasItemSchema, type CanvasItem } from '@inkhall/core/protocol/items';
+import { Scene } from '@inkhall/core/scene/Scene';
+import { PDFDocument, createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
+import sharp from 'sharp';
+import type { ImageRequest, RenderTask, ResolvedImage } from '../types';
+import { getDrawLabels } from './drawLabels';
+import { layoutPages, type BoardPage } from './layoutPages';
+import { paintCommands } from './paintCommands';
+
+const PDF_IMAGE_QUALITY = 90;
+
+type PageReference = Pick<DocumentItem['content'], 'assetId' | 'pageNumber'>;
+
+function getImageKey({ assetId, pageNumber }: PageReference): string {
+  return `${assetId}/${pageNumber ?? 1}`;
+}
+
+function getOutputSize({ surface, outputScale }: BoardPage): Size {
+  return {
+    width: Math.ceil(surface.width * outputScale),
+    height: Math.ceil(surface.height * outputScale),
+  };
+}
+
+async function loadBoard(
+  task: RenderTask,
+  getImageUri: DrawOptions['getImageUri'],
+): Promise<{ pages: BoardPage[]; drawOptions: DrawOptions }> {
+  const items: CanvasItem[] = [];
+  for await (const line of (await open(task.itemsPath)).readLines()) {
+    items.push(canvasItemSchema.parse(JSON.parse(line)));
+  }
+  const scene = new Scene(items);
+  const labels = getDrawLabels(task.language);
+  return {
+    pages: layoutPages(scene, task),
+    drawOptions: { scene, labels, getImageUri, colorScheme: task.colorScheme },
+  };
+}
+
+function paintPage(context: SKRSContext2D, page: BoardPage, options: DrawOptions): Promise<void> {
+  const { width, height } = getOutputSize(page);
+  context.fillStyle = THEME_COLORS[options.colorScheme].canvasBackground;
+  context.fillRect(0, 0, width, height);
+  context.scale(page.outputScale, page.outputScale);
+  return paintCommands(context, drawItems(page.items, page.surface, options));
+}
+
+async function writePng(outputPath: string, page: BoardPage, options: DrawOptions): Promise<void> {
+  const { width, height } = getOutputSize(page);
+  const canvas = createCanvas(width, height);
+  await paintPage(canvas.getContext('2d'), page, options);
+  // sharp's encoder is several times faster than Skia's.
+  await sharp(canvas.data(), { raw: { width, height, channels: 4 } })
+    .removeAlpha()
+    .png()
+    .toFile(outputPath);
+}
+
+async function writePdf(task: RenderTask, pages: BoardPage[], options: DrawOptions): Promise<void> {
+  const pdf = new PDFDocument({
+    title: task.title,
+    creator: 'Inkhall',
+    encodingQuality: PDF_IMAGE_QUALITY,
+  });
+  for (const page of pages) {
+    const { width, height } = getOutputSize(page);
+    // A page's context is the same class as a canvas's, but its declared type omits `drawImage`.
+    await paintPage(pdf.beginPage(width, height) as SKRSContext2D, page, options);
+    pdf.endPage();
+  }
+  await writeFile(task.outputPath, pdf.close());
+}
+
+/** Returns each page image that `renderBoard` can show, at the largest width at which it appears. */
+export async function listBoardImages(task: RenderTask): Promise<ImageRequest[]> {
+  const requestByKey = new Map<string, ImageRequest>();
+  const { pages, drawOptions } = await loadBoard(task, ({ content }, width) => {
+    const key = getImageKey(content);
+    const pixelWidth = Math.max(width, requestByKey.get(key)?.pixelWidth ?? 0);
+    requestByKey.set(key, {
+      assetId: content.assetId,
+      pageNumber: content.pageNumber ?? 1,
+      pixelWidth,
+    });
+    return null;
+  });
+  for (const { items, surface } of pages) {
+    const documents = items.filter(item => item.type === 'document');
+    drawItems(documents, surface, drawOptions);
+  }
+  return [...requestByKey.values()];
+}
+
+/** Writes the board to `task.outputPath`. A document with no entry in `images` shows its type icon. */
+export async function renderBoard(task: RenderTask, images: ResolvedImage[]): Promise<void> {
+  const filePathByKey = new Map(images.map(image => [getImageKey(image), image.filePath]));
+  const { pages, drawOptions } = await loadBoard(
+    task,
+    ({ content }) => filePathByKey.get(getImageKey(content)) ?? null,
+  );
+  if (task.format === 'pdf') {
+    await writePdf(task, pages, drawOptions);
+  } else if (pages[0]) {
+    await writePng(task.outputPath, pages[0], drawOptions);
+  }
+}
