@@ -71,6 +71,7 @@ function getNoteTextArea(note: NoteItem): TextArea {
     maxFontSize: NOTE_TEXT.fontSize * scale,
     lineHeightRatio: NOTE_TEXT.lineHeight / NOTE_TEXT.fontSize,
     textAlign: 'left',
+    shouldAvoidWordBreaks: true,
   };
 }
 
@@ -84,6 +85,7 @@ function getShapeLabelArea({ w, h, content }: ShapeItem): TextArea {
     maxFontSize: Math.max(SHAPE_LABEL_FONT_SIZE, Math.min(w, h) * SHAPE_LABEL_FONT_RATIO),
     lineHeightRatio: LINE_HEIGHT_RATIO,
     textAlign: 'center',
+    shouldAvoidWordBreaks: true,
   };
 }
 

@@ -17,6 +17,8 @@ export interface TextArea extends Rectangle {
   maxFontSize: number;
   lineHeightRatio: number;
   textAlign: TextLayout['textAlign'];
+  /** Shrinks the text a little rather than break its longest word. */
+  shouldAvoidWordBreaks?: boolean;
 }
 
 /** Upper bounds of each font's widths, relative to the measured Inter Medium. */
@@ -27,7 +29,6 @@ const WIDTH_RATIOS: Record<FontFamily, number> = {
 };
 const FONT_SHRINK_RATIO = 0.92;
 const MAX_SHRINK_STEP_COUNT = 120;
-/** Text shrinks by at most this many steps to keep its longest word on one line. */
 const MAX_WORD_SHRINK_STEP_COUNT = 6;
 /** Absorbs the rounding of a stored size that was measured from its text. */
 const FIT_TOLERANCE_EM = 0.005;
@@ -51,7 +52,7 @@ function countWordShrinkSteps(words: Word[], area: TextArea): number {
 }
 
 function findFittingLines(words: Word[], area: TextArea): Pick<TextLayout, 'lines' | 'fontSize'> {
-  const firstStepCount = countWordShrinkSteps(words, area);
+  const firstStepCount = area.shouldAvoidWordBreaks ? countWordShrinkSteps(words, area) : 0;
   for (let stepCount = firstStepCount; stepCount <= MAX_SHRINK_STEP_COUNT; stepCount++) {
     const fontSize = getFontSize(area, stepCount);
     const maxWidthEm = getMaxWidthEm(area, stepCount);

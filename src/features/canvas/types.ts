@@ -73,6 +73,7 @@ export interface CanvasController {
   getVisibleBounds(): Bounds;
   toWorldPoint(screenPoint: Point): Point;
   toScreenPoint(worldPoint: Point): Point;
+  /** Does not clamp the zoom, since following a larger screen may need less than MIN_ZOOM. */
   moveCamera(camera: Camera, durationMs: number): void;
   fitBounds(bounds: Bounds, options?: FitOptions): void;
   /** The user's Fit command. */

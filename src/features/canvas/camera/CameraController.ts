@@ -1,5 +1,4 @@
 import {
-  clampZoom,
   getFittedCamera,
   getVisibleBounds,
   toScreenPoint,
@@ -71,8 +70,7 @@ export class CameraController {
     this.isMotionReduced = isMotionReduced;
   }
 
-  moveCamera({ x, y, zoom }: Camera, requestedDurationMs: number, isManual = false): void {
-    const camera = { x, y, zoom: clampZoom(zoom) };
+  moveCamera(camera: Camera, requestedDurationMs: number, isManual = false): void {
     const durationMs = this.isMotionReduced ? 0 : requestedDurationMs;
     this.commandId += 1;
     this.channel.commandId.set(this.commandId);

@@ -1,4 +1,4 @@
-import { MAX_ZOOM, MIN_ZOOM } from '@inkhall/core/geometry/camera';
+import { clampZoom } from '@inkhall/core/geometry/camera';
 import type { Camera } from '@inkhall/core/geometry/types';
 import { z } from 'zod';
 import type { ProjectLocalState } from '../../sync/types';
@@ -8,7 +8,7 @@ const CAMERA_KEY = 'camera';
 const cameraSchema = z.object({
   x: z.number(),
   y: z.number(),
-  zoom: z.number().min(MIN_ZOOM).max(MAX_ZOOM),
+  zoom: z.number().transform(clampZoom),
 });
 
 /** Returns where the user left the project, or undefined when they have not moved its camera yet. */
