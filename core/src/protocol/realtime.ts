@@ -53,6 +53,8 @@ const cursorSchema = z.object({
   x: coordinateSchema,
   y: coordinateSchema,
   viewport: viewportSchema,
+  /** Set by someone who has not touched the canvas, and whose `x` and `y` point at nothing. */
+  isCursorHidden: z.boolean().nullish(),
 });
 export type Cursor = z.infer<typeof cursorSchema>;
 

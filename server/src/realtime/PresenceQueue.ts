@@ -1,6 +1,5 @@
 import {
   IDLE_PRESENCE_INTERVAL_MS,
-  PRESENCE_TIMEOUT_MS,
   isSameViewport,
   type CursorMove,
   type PresenceEvent,
@@ -29,6 +28,7 @@ function isKeyframeRequired({ event, keyframe }: PresenceEntry, nowMs: number): 
     keyframe === null ||
     nowMs - keyframe.sentAtMs >= IDLE_PRESENCE_INTERVAL_MS ||
     event.presenting !== keyframe.event.presenting ||
+    event.isCursorHidden !== keyframe.event.isCursorHidden ||
     event.role !== keyframe.event.role ||
     event.followedConnectionId !== keyframe.event.followedConnectionId ||
     !isSameViewport(event.viewport, keyframe.event.viewport)
@@ -53,11 +53,9 @@ export class PresenceQueue {
     return Array.from(this.entries.values(), entry => entry.event);
   }
 
-  listExpiredConnectionIds(): string[] {
-    const nowMs = performance.now();
-    return [...this.entries.values()]
-      .filter(entry => nowMs - entry.updatedAtMs >= PRESENCE_TIMEOUT_MS)
-      .map(entry => entry.event.connectionId);
+  isEventExpired(connectionId: string, cutoffMs: number): boolean {
+    const entry = this.entries.get(connectionId);
+    return entry !== undefined && entry.updatedAtMs <= cutoffMs;
   }
 
   /** Replaces the connection's event. One that is still unsent keeps its position. */

@@ -50,8 +50,7 @@ export class Room {
 
   removeConnection(connection: Connection): void {
     this.connections.delete(connection);
-    this.removePresence(connection.peer.connectionId);
-    this.releasePresenterSlot(connection);
+    this.removePresence(connection);
   }
 
   handleMessage(sender: Connection, message: ClientMessage): void {
@@ -107,10 +106,13 @@ export class Room {
 
   /** Removes the presence, and frees the presenter slot, of clients silent for PRESENCE_TIMEOUT_MS. */
   expireSilentPeers(): void {
-    this.presenceQueue.listExpiredConnectionIds().forEach(id => this.removePresence(id));
-    const { presenter } = this;
-    if (presenter && performance.now() - presenter.lastMessageAtMs >= PRESENCE_TIMEOUT_MS) {
-      this.releasePresenterSlot(presenter);
+    const cutoffMs = performance.now() - PRESENCE_TIMEOUT_MS;
+    for (const connection of this.connections) {
+      if (this.presenceQueue.isEventExpired(connection.peer.connectionId, cutoffMs)) {
+        this.removePresence(connection);
+      } else if (connection.lastMessageAtMs <= cutoffMs) {
+        this.releasePresenterSlot(connection);
+      }
     }
   }
 
@@ -155,13 +157,14 @@ export class Room {
     }
   }
 
-  private queuePresence(sender: Connection, { x, y, viewport }: Cursor): void {
+  private queuePresence(sender: Connection, { x, y, viewport, isCursorHidden }: Cursor): void {
     this.presenceQueue.putEvent({
       ...sender.peer,
       projectId: sender.projectId,
       x,
       y,
       viewport,
+      isCursorHidden,
       presenting: sender === this.presenter,
       sentAt: new Date().toISOString(),
       role: sender.role,
@@ -181,9 +184,11 @@ export class Room {
     }
   }
 
-  private removePresence(connectionId: string): void {
+  private removePresence(connection: Connection): void {
+    const { connectionId } = connection.peer;
     this.presenceQueue.removeEvent(connectionId);
     this.broadcastMessage({ type: 'peer_left', connectionId });
+    this.releasePresenterSlot(connection);
   }
 
   private sendPresenceBatch(): void {
