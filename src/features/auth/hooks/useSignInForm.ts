@@ -23,8 +23,6 @@ export function useSignInForm(initialEmail: string): SignInForm {
   const [isValidationShown, setIsValidationShown] = useState(false);
   const { mutate, reset, error, isPending } = useMutation({
     mutationFn: (credentials: LoginRequest) => auth.signInWithPassword(credentials),
-    // The mutation cache would otherwise hold the password for minutes.
-    gcTime: 0,
   });
 
   const email = emailSchema.safeParse(values.email).data;

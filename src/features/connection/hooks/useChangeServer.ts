@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLogger } from '../../../shared/logging/logger';
 import { useToasts } from '../../../shared/ui/toasts';
 import { useConnection, useConnectionState } from './useConnection';
 
@@ -18,12 +17,10 @@ export function useChangeServer(countPendingOps: () => Promise<number>): ChangeS
   const { t } = useTranslation('connection');
   const connection = useConnection();
   const { blockReason } = useConnectionState();
-  const logger = useLogger();
   const toasts = useToasts();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function handleError(error: Error): void {
-    logger.logError('Changing the server failed', error);
+  function handleError(): void {
     toasts.showToast({ message: t('failures.storageFailed') });
   }
 

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useLogger } from '../../../shared/logging/logger';
 import { toConnectionError, type ConnectionFailure } from '../service/ConnectionError';
 import { useConnection } from './useConnection';
 
@@ -14,11 +13,9 @@ interface ServerSetup {
 
 export function useServerSetup(initialAddress: string): ServerSetup {
   const connection = useConnection();
-  const logger = useLogger();
   const [address, setAddress] = useState(connection.previousBaseUrl ?? initialAddress);
   const { mutate, reset, error, isPending } = useMutation({
     mutationFn: () => connection.connectToServer(address),
-    onError: connectError => logger.logError('Connecting failed', connectError),
   });
 
   return {
