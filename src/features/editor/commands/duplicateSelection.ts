@@ -11,7 +11,6 @@ import { generateId } from '../../../shared/utils/generateId';
 import { getRetargetPatch } from '../connectors/connectors';
 import { findVacantBounds } from '../items/findVacantBounds';
 import { getGroupBounds, includeFrameContents } from '../items/itemQueries';
-import { getNextPresentationIndex } from '../items/newItems';
 import { translatePoint } from '../transforms/boxTransforms';
 import type { Editor } from '../types';
 import { addItems } from './addItems';
@@ -42,26 +41,26 @@ function getDuplicateOffset({ canvas }: Editor, items: KnownItem[]): Point {
     return { x: distance, y: distance };
   }
   const bounds = getGroupBounds(items, canvas.scene);
-  const gap = getBoundsSize(bounds).width * FRAME_GAP_RATIO;
-  return { x: findVacantBounds(canvas.scene, bounds, gap).minX - bounds.minX, y: 0 };
+  const { width } = getBoundsSize(bounds);
+  const gap = width * FRAME_GAP_RATIO;
+  const adjacentBounds = { ...bounds, minX: bounds.maxX + gap, maxX: bounds.maxX + gap + width };
+  return { x: findVacantBounds(canvas.scene, adjacentBounds, gap).minX - bounds.minX, y: 0 };
 }
 
 function buildCopies(items: KnownItem[], offset: Point, scene: Scene): KnownItem[] {
   const copies = items.map(item => ({ item, copyId: generateId() }));
   const copyIds = new Map(copies.map(({ item, copyId }) => [item.id, copyId]));
-  const firstPresentationIndex = getNextPresentationIndex(scene);
 
-  function getContentPatch(item: KnownItem, index: number): ItemPatch {
+  function getContentPatch(item: KnownItem): ItemPatch {
     if (isArrowItem(item)) {
       return getRetargetPatch(item, scene, targetId => copyIds.get(targetId) ?? null);
     }
-    return item.type === 'frame'
-      ? { content: { presentationIndex: firstPresentationIndex + index } }
-      : {};
+    // A frame with no index is presented last.
+    return item.type === 'frame' ? { content: { presentationIndex: null } } : {};
   }
 
-  return copies.map(({ item, copyId }, index) => {
-    const copy = applyPatch(item, { ...getContentPatch(item, index), style: { locked: null } });
+  return copies.map(({ item, copyId }) => {
+    const copy = applyPatch(item, { ...getContentPatch(item), style: { locked: null } });
     return { ...copy, ...translatePoint(copy, offset), id: copyId };
   });
 }

@@ -1,5 +1,5 @@
-import { isPointInBounds } from '@inkhall/core/geometry/bounds';
-import { convertBoundsToBox, getBoxCorners } from '@inkhall/core/geometry/boxes';
+import { convertBoundsToBox } from '@inkhall/core/geometry/boxes';
+import { isBoundsInBox } from '../items/findVacantBounds';
 import { getGroupBounds } from '../items/itemQueries';
 import type { Editor } from '../types';
 
@@ -13,8 +13,7 @@ export function revealSelection({ canvas, state }: Editor): void {
     return;
   }
   const bounds = getGroupBounds(selectedItems, canvas.scene);
-  const corners = getBoxCorners(convertBoundsToBox(bounds));
-  if (!corners.every(corner => isPointInBounds(corner, canvas.getVisibleBounds()))) {
+  if (!isBoundsInBox(bounds, convertBoundsToBox(canvas.getVisibleBounds()))) {
     canvas.fitBounds(bounds, { insets: REVEAL_INSETS, maxZoom: canvas.getCamera().zoom });
   }
 }

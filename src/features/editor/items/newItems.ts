@@ -1,6 +1,6 @@
 import type { Box, Point } from '@inkhall/core/geometry/types';
 import type { KnownItem, NoteItem } from '@inkhall/core/protocol/boardItems';
-import type { Scene } from '@inkhall/core/scene/Scene';
+
 import { getFrameScale } from '@inkhall/core/text/itemText';
 import { clamp } from 'es-toolkit';
 import { generateId } from '../../../shared/utils/generateId';
@@ -52,13 +52,4 @@ export function getCreationScale({ canvas }: Editor, point: Point): number {
   const frame = findFrameAtPoint(canvas.scene, point);
   const frameExponent = frame ? Math.floor(Math.log2(getFrameScale(frame))) : Infinity;
   return 2 ** Math.min(clamp(0, minExponent, maxExponent), Math.max(frameExponent, 0));
-}
-
-export function getNextPresentationIndex(scene: Scene): number {
-  return scene
-    .getFrames()
-    .reduce(
-      (nextIndex, { content }) => Math.max(nextIndex, (content.presentationIndex ?? 0) + 1),
-      0,
-    );
 }

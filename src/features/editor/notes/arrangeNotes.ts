@@ -1,18 +1,14 @@
 import type { Point, Size } from '@inkhall/core/geometry/types';
 import type { NoteItem } from '@inkhall/core/protocol/boardItems';
 import { DEFAULT_NOTE_COLOR } from '@inkhall/core/scene/itemDefaults';
-import { sortBy, sum, uniq } from 'es-toolkit';
+import { sortInReadingOrder } from '@inkhall/core/scene/readingOrder';
+import { sum, uniq } from 'es-toolkit';
 import { revealSelection } from '../commands/revealSelection';
 import { getEditableSelection } from '../commands/selectionCommands';
 import { buildUpdateEdits } from '../items/itemEdits';
 import { getGroupBounds } from '../items/itemQueries';
 import type { Editor } from '../types';
-import {
-  NOTE_GAP_RATIO,
-  getCellPosition,
-  getGridPositions,
-  getSquareColumnCount,
-} from './noteGrid';
+import { getCellPosition, getGridPositions, getSquareColumnCount } from './noteGrid';
 
 /** A colour with at most this many notes always forms one column. */
 const MIN_COLOR_COLUMN_LENGTH = 6;
@@ -50,10 +46,7 @@ export function arrangeNotes(editor: Editor, layout: 'grid' | 'color'): void {
     width: notes.reduce((width, note) => Math.max(width, note.w), 0),
     height: notes.reduce((height, note) => Math.max(height, note.h), 0),
   };
-  const sortedNotes = sortBy(notes, [
-    note => Math.round((note.y - minY) / (cellSize.height * (1 + NOTE_GAP_RATIO))),
-    'x',
-  ]);
+  const sortedNotes = sortInReadingOrder(notes);
   const groups = layout === 'color' ? groupByColor(sortedNotes) : [sortedNotes];
   const positions = getGroupPositions(
     groups.map(group => group.length),

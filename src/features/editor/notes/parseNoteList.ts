@@ -8,7 +8,7 @@ const CELL_PATTERN = /(?:"([^"]*(?:""[^"]*)*)"|([^\t\n]*))(\t|\n|$)/g;
 const BULLET_PATTERN = /^(?:[•◦▪▫■□●○‣⁃·➢►☐☑☒\uF000-\uF0FF]|[-–—*+](?=\s|$)|o(?=\t))\s*/;
 const CHECKBOX_PATTERN = /^\[[ xX]?\](?:\s+|$)/;
 const NUMBER_PATTERN =
-  /^(?:\d{1,3}(?:\.\d{1,3})*[.)](?:\s+|$|(?=[^\d\s]))|\d{1,3}[、．）]\s*|[(（]\d{1,3}[)）]\s*)/;
+  /^(?:\d{1,3}[.)](?:\s+|$|(?=[^\d\s]))|\d{1,3}[、．）]\s*|[(（]\d{1,3}[)）]\s*)/;
 const LETTER_PATTERN = /^(?:\(?(?:[a-zA-Z]|[ivx]{2,4})\)\s+|(?:[a-z]|[ivx]{2,4})\.\s+(?!\w\.))/;
 
 /** Splits `text` into rows, each with its cells unquoted and separated by tabs. */

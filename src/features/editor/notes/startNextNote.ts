@@ -1,11 +1,11 @@
-import { getBoxBounds, getBoxCenter, isPointInBox } from '@inkhall/core/geometry/boxes';
+import { getBoxBounds, getBoxCenter } from '@inkhall/core/geometry/boxes';
 import type { Box } from '@inkhall/core/geometry/types';
 import type { NoteItem } from '@inkhall/core/protocol/boardItems';
 import { DEFAULT_NOTE_COLOR } from '@inkhall/core/scene/itemDefaults';
 import type { Scene } from '@inkhall/core/scene/Scene';
 import { range } from 'es-toolkit';
 import { addItemForTyping } from '../commands/addItems';
-import { findObstacles, findVacantBounds } from '../items/findVacantBounds';
+import { findObstacles, findVacantBounds, isBoundsInBox } from '../items/findVacantBounds';
 import { findFrameAtPoint } from '../items/itemQueries';
 import { buildNoteItem } from '../items/newItems';
 import type { Editor } from '../types';
@@ -30,7 +30,7 @@ function findVacantCellInFrame(scene: Scene, box: Box, gap: number): Box | undef
     })
     .find(
       cell =>
-        isPointInBox(getBoxCenter(cell), frame) &&
+        isBoundsInBox(getBoxBounds(cell), frame) &&
         findObstacles(scene, getBoxBounds(cell), gap).length === 0,
     );
 }

@@ -1,16 +1,12 @@
 import { getDistance } from '@inkhall/core/geometry/points';
+import { TAP_SLOP, isDoubleTap } from '../../canvas/input/NavigationHandler';
 import type { CanvasPointer, PointerHandler } from '../../canvas/types';
 import type { Editor } from '../types';
 import { EdgeScroller } from './EdgeScroller';
 import { getActiveTool } from './getActiveTool';
 import type { Drag, Press, Tool } from './types';
 
-/** In screen points. */
-const DRAG_THRESHOLD = 6;
-const DOUBLE_TAP_DISTANCE = 32;
-
 export const LONG_PRESS_DURATION_MS = 400;
-const DOUBLE_TAP_INTERVAL_MS = 300;
 
 interface ActiveGesture {
   tool: Tool;
@@ -47,7 +43,7 @@ export class GestureRouter implements PointerHandler {
       gesture.edgeScroller?.trackPointer(pointer);
     } else if (
       gesture?.state.kind === 'press' &&
-      getDistance(gesture.downPointer.screenPoint, pointer.screenPoint) > DRAG_THRESHOLD
+      getDistance(gesture.downPointer.screenPoint, pointer.screenPoint) > TAP_SLOP
     ) {
       this.enterDrag(gesture, gesture.state.startDrag());
       this.onPointerMove(pointer);
@@ -60,9 +56,7 @@ export class GestureRouter implements PointerHandler {
       if (gesture.state.kind === 'drag') {
         gesture.state.commitDrag();
       } else if (!gesture.isLongPress) {
-        const isDoubleTap = this.isSecondTap(gesture);
-        this.previousTap = isDoubleTap ? null : { tool: gesture.tool, upPointer: pointer };
-        gesture.state.handleTap(isDoubleTap);
+        this.handleTap(gesture.tool, gesture.state, pointer);
       }
     });
   }
@@ -97,15 +91,11 @@ export class GestureRouter implements PointerHandler {
     }
   }
 
-  private isSecondTap({ tool, downPointer }: ActiveGesture): boolean {
-    if (this.previousTap?.tool !== tool) {
-      return false;
-    }
-    const { timestampMs, screenPoint } = this.previousTap.upPointer;
-    return (
-      downPointer.timestampMs - timestampMs <= DOUBLE_TAP_INTERVAL_MS &&
-      getDistance(screenPoint, downPointer.screenPoint) <= DOUBLE_TAP_DISTANCE
-    );
+  private handleTap(tool: Tool, press: Press, upPointer: CanvasPointer): void {
+    const isSecondTap =
+      this.previousTap?.tool === tool && isDoubleTap(this.previousTap.upPointer, upPointer);
+    this.previousTap = isSecondTap ? null : { tool, upPointer };
+    press.handleTap(isSecondTap);
   }
 
   /** Returns to the idle state before `finishGesture` runs, since a tool change inside it cancels the active gesture. */

@@ -1,6 +1,6 @@
 import type { CanvasPointer } from '../../canvas/types';
 import { addItemForTyping } from '../commands/addItems';
-import { buildItemEnvelope, getNextPresentationIndex } from '../items/newItems';
+import { buildItemEnvelope } from '../items/newItems';
 import type { Editor } from '../types';
 import { startBoxCreation } from './boxCreation';
 import type { Press } from './types';
@@ -15,7 +15,7 @@ export function startFrameGesture(editor: Editor, pointer: CanvasPointer): Press
       ...buildItemEnvelope(editor, box),
       type: 'frame',
       style: {},
-      content: { title: '', presentationIndex: getNextPresentationIndex(editor.canvas.scene) },
+      content: { title: '' },
     }),
     commitItem: frame => addItemForTyping(editor, frame),
   });
