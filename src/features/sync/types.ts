@@ -11,6 +11,7 @@ export interface ProjectListEntry {
   project: Project;
   /** Whether the project's items are on this device. */
   isCached: boolean;
+  /** Includes one for each item that only this device has since a server restore. */
   pendingOpCount: number;
 }
 
@@ -36,6 +37,7 @@ export interface SyncEngine {
   openProject(projectId: string): Promise<ProjectSession>;
   /** Queues an update, also in a closed project. Does nothing if the item is not live or the edit is refused. */
   updateItem(projectId: string, itemId: string, patch: ItemPatch): Promise<void>;
+  /** Returns the sum of `pendingOpCount` over the project list. */
   countPendingOps(): number;
   /** Repeats the local writes that failed. */
   retryLocalWrites(): void;

@@ -8,8 +8,6 @@ import { z } from 'zod';
 import { toApiError } from '../../../shared/api/ApiError';
 import { receivedItemSchema } from './receivedItemSchema';
 
-const ITEMS_PER_PAGE = 1_000;
-
 const rejectionSchema = z.object({ status: z.int(), item: receivedItemSchema.nullish() });
 const opsResultSchema = batchResponseSchema.extend({ rejection: rejectionSchema.nullish() });
 const conflictBodySchema = z.object({ item: receivedItemSchema.nullable() });
@@ -35,9 +33,11 @@ async function requestProjectData(
   return response.data;
 }
 
-/** Returns the next items after revision `since`. The caller validates them in chunks with `parseItems`. */
-export async function fetchItemPage(request: ProjectRequest, since: number): Promise<unknown[]> {
-  const params = { since, limit: ITEMS_PER_PAGE };
+/** Returns the next items after revision `params.since`. The caller validates them in chunks with `parseItems`. */
+export async function fetchItemPage(
+  request: ProjectRequest,
+  params: { since: number; limit: number },
+): Promise<unknown[]> {
   return z.array(z.unknown()).parse(await requestProjectData(request, 'items', { params }));
 }
 

@@ -1,9 +1,10 @@
 import type { CanvasItem } from '@inkhall/core/protocol/items';
 import type { ItemEdit, ItemPatch } from '@inkhall/core/protocol/ops';
 import { uniq } from 'es-toolkit';
-import { findEditRefusal } from '../queue/editRules';
+import { findEditRefusal } from '../replica/editRefusals';
 import { getTypedText } from '../queue/lostText';
 import { OpSender } from '../queue/OpSender';
+import { discardOps, queueEdits } from '../replica/localEdits';
 import { ProjectReplica } from '../replica/ProjectReplica';
 import {
   createProjectTables,
@@ -42,9 +43,10 @@ export class LocalProject implements ProjectLocalState {
   }
 
   async loadFromDisk(): Promise<void> {
-    const { queue } = this.replica;
-    const [values] = await Promise.all([this.tables.localValues.readAllRecords(), queue.loadOps()]);
-    await this.replica.loadItems(queue.getItemIds());
+    const [values] = await Promise.all([
+      this.tables.localValues.readAllRecords(),
+      this.replica.loadQueue(),
+    ]);
     values.forEach(({ key, value }) => this.valuesByKey.set(key, value));
   }
 
@@ -67,7 +69,7 @@ export class LocalProject implements ProjectLocalState {
 
   queueEdits(edits: ItemEdit[], { isUndo = false }: EditOptions = {}): void {
     if (!this.isStopped) {
-      this.replica.queueEdits(edits, isUndo);
+      queueEdits(this.replica, edits, isUndo);
       this.sender.flushQueue();
     }
   }
@@ -122,7 +124,7 @@ export class LocalProject implements ProjectLocalState {
 
   private discardOps(ops: QueuedOp[]): void {
     if (!this.isStopped) {
-      this.replica.discardOps(ops);
+      discardOps(this.replica, ops);
       this.sender.resumeQueue();
     }
   }

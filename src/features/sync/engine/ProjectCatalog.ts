@@ -10,6 +10,7 @@ import {
   type ProjectTables,
 } from '../storage/records';
 import type { ProjectListEntry, ProjectListState } from '../types';
+import { countUnsyncedEdits } from './retentionRules';
 import type { SyncServices } from './syncServices';
 
 const HAS_FETCHED_LIST_KEY = 'hasFetchedList';
@@ -132,8 +133,9 @@ export class ProjectCatalog {
   }
 
   /** Returns whether the entry changed. An unchanged entry keeps its identity, for memoised rows. */
-  private updateEntry({ project, isCached, pendingOpCount }: ProjectRecord): boolean {
-    const entry = { project, isCached, pendingOpCount };
+  private updateEntry(record: ProjectRecord): boolean {
+    const { project, isCached } = record;
+    const entry = { project, isCached, pendingOpCount: countUnsyncedEdits(record) };
     const hasChanged = !isEqual(entry, this.entriesById.get(project.id));
     if (hasChanged) {
       this.entriesById.set(project.id, entry);

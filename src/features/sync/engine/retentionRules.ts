@@ -1,5 +1,10 @@
 import type { ProjectRecord } from '../storage/records';
 
+/** A recovered item counts as an edit, because it too exists only on this device. */
+export function countUnsyncedEdits(record: ProjectRecord): number {
+  return record.pendingOpCount + record.recoveredItemCount;
+}
+
 export function hasCachedItems(record: ProjectRecord): boolean {
   return record.isCached || record.syncCursor > 0;
 }

@@ -1,5 +1,6 @@
 import type { ItemEdit, ItemPatch } from '@inkhall/core/protocol/ops';
 import type { Project } from '@inkhall/core/protocol/projects';
+import { sumBy } from 'es-toolkit';
 import type { StorageState } from '../../../shared/database/LocalDatabase';
 import { postProject } from '../api/syncApi';
 import { hasDeviceResumed } from '../scheduling/hasDeviceResumed';
@@ -10,7 +11,12 @@ import type { ProjectRecord } from '../storage/records';
 import type { ProjectSession, SyncEngine } from '../types';
 import { LocalProject } from './LocalProject';
 import { ProjectCatalog } from './ProjectCatalog';
-import { canRemoveCachedItems, canRemoveProject, hasCachedItems } from './retentionRules';
+import {
+  canRemoveCachedItems,
+  canRemoveProject,
+  countUnsyncedEdits,
+  hasCachedItems,
+} from './retentionRules';
 import type { SyncServices } from './syncServices';
 
 class AccountSyncEngine implements SyncEngine {
@@ -124,7 +130,7 @@ class AccountSyncEngine implements SyncEngine {
   }
 
   countPendingOps(): number {
-    return this.catalog.getAllRecords().reduce((sum, record) => sum + record.pendingOpCount, 0);
+    return sumBy(this.catalog.getAllRecords(), countUnsyncedEdits);
   }
 
   retryLocalWrites(): void {

@@ -60,7 +60,7 @@ export class OpQueue {
         continue;
       }
       byteCount += countJsonBytes(op);
-      if (batch.length === maxOpCount || byteCount > MAX_BATCH_BYTES) {
+      if (batch.length === maxOpCount || (batch.length > 0 && byteCount > MAX_BATCH_BYTES)) {
         break;
       }
       batch.push(op);

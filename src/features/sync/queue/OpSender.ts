@@ -6,8 +6,10 @@ import { createStore } from 'zustand';
 import { ApiError, getErrorStatus, toApiError } from '../../../shared/api/ApiError';
 import { postOps, type OpsResult } from '../api/syncApi';
 import type { SyncServices } from '../engine/syncServices';
-import { checkDataEpoch } from '../replica/checkDataEpoch';
+import { setOpsRejected } from '../replica/localEdits';
 import type { ProjectReplica } from '../replica/ProjectReplica';
+import { acceptOps, rebaseNeutralOps, resolveConflict } from '../replica/serverEvents';
+import { checkDataEpoch } from '../replica/serverRestore';
 import { getRateLimitDelayMs, getRetryDelayMs } from '../scheduling/retryDelay';
 import { Timer } from '../scheduling/Timer';
 import type { QueuedOp } from '../storage/records';
@@ -15,8 +17,10 @@ import type { SyncBlocker } from '../types';
 
 const MAX_ATTEMPTS = 5;
 /** A closed project has no socket whose reconnect would resume a failed or forbidden queue. */
-const PAUSED_QUEUE_RETRY_DELAY_MS = 60_000;
+export const PAUSED_QUEUE_RETRY_DELAY_MS = 60_000;
 const STORAGE_RETRY_DELAY_MS = 5_000;
+/** A request that fails after this long may be too large for the connection. */
+const SLOW_REQUEST_MS = 10_000;
 
 /** Sends the op queue of one project, one request at a time, and applies each response. */
 export class OpSender {
@@ -25,6 +29,7 @@ export class OpSender {
   private readonly abortController = new AbortController();
   private isSending = false;
   private failureCount = 0;
+  private requestStartTimeMs = 0;
   private batchSize = MAX_BATCH_OPS;
 
   constructor(
@@ -45,6 +50,7 @@ export class OpSender {
   resumeQueue(): void {
     if (this.state.getState().blocker !== 'rateLimited') {
       this.retryTimer.cancel();
+      this.batchSize = MAX_BATCH_OPS;
       this.clearBlocker();
     }
     this.flushQueue();
@@ -87,6 +93,7 @@ export class OpSender {
       this.pauseQueue('storageFailure', STORAGE_RETRY_DELAY_MS);
       return;
     }
+    this.requestStartTimeMs = Date.now();
     try {
       const result = await postOps(request, ops);
       if (this.isCurrent(generation)) {
@@ -94,7 +101,7 @@ export class OpSender {
       }
     } catch (error) {
       if (getErrorStatus(error) === HttpStatusCode.PreconditionFailed) {
-        await checkDataEpoch(account, this.replica, signal).catch((epochError: unknown) =>
+        await checkDataEpoch(this.replica, account, signal).catch((epochError: unknown) =>
           this.services.logger.logError('Data epoch check failed', epochError),
         );
       }
@@ -116,11 +123,11 @@ export class OpSender {
     const [refusedOp, ...laterOps] = ops.slice(revisions.length);
     if (revisions.length > 0) {
       this.clearBlocker();
-      this.replica.acceptOps(ops, revisions);
+      acceptOps(this.replica, ops, revisions);
     }
     if (refusedOp && rejection?.status === HttpStatusCode.Conflict) {
       this.handleConflict(refusedOp, rejection.item ?? null);
-      this.replica.rebaseNeutralOps(laterOps);
+      rebaseNeutralOps(this.replica, laterOps);
     } else if (refusedOp && rejection) {
       const response = { status: rejection.status, body: null, retryAfterMs: null };
       const message = `Op ${refusedOp.id} was refused with status ${rejection.status}`;
@@ -136,11 +143,7 @@ export class OpSender {
     this.clearBlocker();
     // The ops after a conflict are sent again, so full batches would make many conflicts quadratic.
     this.batchSize = Math.ceil(this.batchSize / 2);
-    if ((serverItem?.revision ?? 0) < op.baseRevision) {
-      // Revisions only decrease when the server was restored without a new data epoch.
-      this.replica.startReload(this.replica.record.getState().dataEpoch);
-    }
-    this.replica.resolveConflict(op, serverItem);
+    resolveConflict(this.replica, op, serverItem);
     if (!isOpInConflict(serverItem, op)) {
       // The rebase changed nothing, so an immediate retry could loop without pause.
       this.retryTimer.start(getRetryDelayMs(1));
@@ -160,7 +163,7 @@ export class OpSender {
       case HttpStatusCode.UnprocessableEntity:
         return this.isolateRejectedOp(ops);
       default:
-        return this.countFailedAttempt();
+        return this.countFailedAttempt(ops);
     }
   }
 
@@ -171,11 +174,14 @@ export class OpSender {
       this.batchSize = Math.ceil(ops.length / 2);
     } else {
       this.batchSize = Math.ceil(this.batchSize / 2);
-      this.replica.setOpsRejected(ops, true);
+      setOpsRejected(this.replica, ops, true);
     }
   }
 
-  private countFailedAttempt(): void {
+  private countFailedAttempt(ops: QueuedOp[]): void {
+    if (Date.now() - this.requestStartTimeMs > SLOW_REQUEST_MS) {
+      this.batchSize = Math.ceil(ops.length / 2);
+    }
     this.failureCount += 1;
     if (this.failureCount < MAX_ATTEMPTS) {
       this.pauseQueue('unreachable', getRetryDelayMs(this.failureCount));

@@ -60,7 +60,7 @@ function rebaseOnLiveItem(ops: QueuedOp[], serverItem: CanvasItem): RebaseResult
 }
 
 /** Returns the text that `ops` typed into the item, unless they also delete it. */
-function findDeletedText(ops: QueuedOp[], tombstone: CanvasItem): LostText[] {
+export function findDeletedText(ops: QueuedOp[], tombstone: CanvasItem): LostText[] {
   const localItem = ops
     .filter(op => op.kind === 'update')
     .reduce((item, op) => applyPatch(item, op.payload), tombstone);

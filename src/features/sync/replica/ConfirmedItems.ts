@@ -24,6 +24,11 @@ export class ConfirmedItems {
       : { ...record.item, revision: 0 };
   }
 
+  /** Returns 0 for a stale or unknown item. */
+  getRevision(itemId: string): number {
+    return this.getItem(itemId)?.revision ?? 0;
+  }
+
   getStaleItemIds(): string[] {
     const generation = this.getGeneration();
     const records = [...this.recordsById.values()];
@@ -32,7 +37,7 @@ export class ConfirmedItems {
 
   /** Stores `item` unless a higher revision of it is stored. */
   storeItem(item: CanvasItem): void {
-    if (item.revision >= (this.getItem(item.id)?.revision ?? 0)) {
+    if (item.revision >= this.getRevision(item.id)) {
       const record = { generation: this.getGeneration(), item };
       this.recordsById.set(item.id, record);
       this.table.putRecord(item.id, record);

@@ -1,15 +1,18 @@
 import type { ServerMessage } from '@inkhall/core/protocol/realtime';
 import { HttpStatusCode } from 'axios';
 import { createStore } from 'zustand';
-import { ApiError, getErrorStatus, toApiError } from '../../../shared/api/ApiError';
+import { getErrorStatus, toApiError } from '../../../shared/api/ApiError';
 import { fetchItemPage, parseItems } from '../api/syncApi';
 import type { SyncServices } from '../engine/syncServices';
-import { checkDataEpoch } from '../replica/checkDataEpoch';
 import type { ProjectReplica } from '../replica/ProjectReplica';
+import { receiveItems } from '../replica/serverEvents';
+import { checkDataEpoch, recoverMissingItems } from '../replica/serverRestore';
 import { processInChunks } from '../scheduling/processInChunks';
 import { getRateLimitDelayMs, getRetryDelayMs } from '../scheduling/retryDelay';
 import { Timer } from '../scheduling/Timer';
 
+const MAX_PAGE_ITEMS = 1_000;
+const MIN_PAGE_ITEMS = 100;
 const POLL_INTERVAL_MS = 2_000;
 const ACCESS_POLL_INTERVAL_MS = 30_000;
 
@@ -55,7 +58,7 @@ export class ItemPuller {
   handleItemsChanged(message: Extract<ServerMessage, { type: 'items_changed' }>): void {
     const { syncCursor } = this.replica.record.getState();
     if (this.state.getState().isCacheLoaded && message.fromRevision <= syncCursor) {
-      this.replica.receiveItems(message.items, message.toRevision);
+      receiveItems(this.replica, message.items, message.toRevision);
     } else {
       this.requestPull();
     }
@@ -63,7 +66,7 @@ export class ItemPuller {
 
   /** Starts a reload if the server's data epoch is no longer the stored one. */
   verifyDataEpoch(): Promise<void> {
-    return checkDataEpoch(this.services.account, this.replica, this.abortController.signal);
+    return checkDataEpoch(this.replica, this.services.account, this.abortController.signal);
   }
 
   stop(): void {
@@ -107,23 +110,31 @@ export class ItemPuller {
     }
   }
 
+  /** The pull ends at a page with nothing new: an empty one, or in a busy project one that the socket has overtaken. */
   private async pullPage(): Promise<void> {
-    const { generation, syncCursor } = this.replica.record.getState();
-    const page = await this.fetchNextPage();
-    if (page === null || page.length === 0) {
-      await this.finishPull(generation, page !== null);
-      return;
-    }
-    await processInChunks(page, values => {
-      if (this.isCurrent(generation)) {
-        const items = parseItems(values);
-        this.replica.receiveItems(items, Math.max(...items.map(item => item.revision)));
+    const { record } = this.replica;
+    const { generation } = record.getState();
+    // Waiting for the disk keeps the writes of a long download from piling up in memory.
+    const [page] = await Promise.all([
+      this.fetchNextPage(),
+      this.services.database.tryCommitWrites(),
+    ]);
+    let hasNewItems = false;
+    await processInChunks(page ?? [], values => {
+      const items = parseItems(values);
+      const toRevision = Math.max(...items.map(item => item.revision));
+      if (this.isCurrent(generation) && toRevision > record.getState().syncCursor) {
+        hasNewItems = true;
+        receiveItems(this.replica, items, toRevision);
       }
     });
-    if (this.isCurrent(generation) && this.replica.record.getState().syncCursor === syncCursor) {
-      throw new ApiError('invalidResponse', `Item page has no revision above since ${syncCursor}`);
+    if (hasNewItems) {
+      this.failureCount = Math.max(this.failureCount - 1, 0);
+      this.isPullRequested = true;
+      this.state.setState({ blocker: null });
+    } else {
+      await this.finishPull(generation, page !== null);
     }
-    this.isPullRequested = true;
   }
 
   /** Returns null when the project is not accessible, or when a restore has invalidated the request. */
@@ -131,11 +142,11 @@ export class ItemPuller {
     const { httpClient } = this.services.account;
     const { signal } = this.abortController;
     const { project, dataEpoch, generation, syncCursor } = this.replica.record.getState();
+    const request = { httpClient, projectId: project.id, dataEpoch, signal };
+    // Pages shrink after failures, so that a slow connection can finish one within the timeout.
+    const limit = Math.max(Math.ceil(MAX_PAGE_ITEMS / 2 ** this.failureCount), MIN_PAGE_ITEMS);
     try {
-      return await fetchItemPage(
-        { httpClient, projectId: project.id, dataEpoch, signal },
-        syncCursor,
-      );
+      return await fetchItemPage(request, { since: syncCursor, limit });
     } catch (error) {
       const status = getErrorStatus(error);
       const isNotFound = status === HttpStatusCode.NotFound;
@@ -151,11 +162,11 @@ export class ItemPuller {
   }
 
   private async finishPull(generation: number, hasAccess: boolean): Promise<void> {
-    const { record } = this.replica;
-    const staleItemIds = record.getState().isReloading ? this.replica.getStaleItemIds() : [];
+    const { record, confirmedItems } = this.replica;
+    const staleItemIds = record.getState().isReloading ? confirmedItems.getStaleItemIds() : [];
     await processInChunks(staleItemIds, itemIds => {
       if (this.isCurrent(generation)) {
-        this.replica.recoverMissingItems(itemIds);
+        recoverMissingItems(this.replica, itemIds);
       }
     });
     if (this.isCurrent(generation)) {

@@ -15,7 +15,8 @@ import type {
   ProjectSession,
   SyncEngine,
 } from '../types';
-import { collectRefusedTexts, findEditRefusal } from '../queue/editRules';
+import { collectRefusedTexts, findEditRefusal } from '../replica/editRefusals';
+import { setOpsRejected } from '../replica/localEdits';
 import { ProjectConnection } from './ProjectConnection';
 import { buildCopyEdits, buildLostTextNote } from './recoveryEdits';
 
@@ -102,7 +103,7 @@ export class OpenProjectSession implements ProjectSession {
       return;
     }
     const { replica, sender } = this.project;
-    replica.setOpsRejected(replica.queue.getRejectedOps(), false);
+    setOpsRejected(replica, replica.queue.getRejectedOps(), false);
     this.services.database.scheduleTransaction();
     this.connection.connect();
     sender.resumeQueue();

@@ -120,6 +120,10 @@ export class ProjectConnection {
     if (record.generation !== previous.generation) {
       this.puller.requestPull();
     }
+    const isQueueDrained = previous.pendingOpCount > 0 && record.pendingOpCount === 0;
+    if (isQueueDrained && !this.socket.state.getState().isConnected) {
+      this.puller.requestPull();
+    }
     if (record.hasAccess && !previous.hasAccess) {
       this.handleServerAvailable();
     }
@@ -159,6 +163,7 @@ export class ProjectConnection {
       pull: this.puller.state.getState(),
       socket: this.socket.state.getState(),
       senderBlocker: this.project.sender.state.getState().blocker,
+      lastAcceptedRevision: this.project.replica.lastAcceptedRevision,
       hasNetwork: this.services.deviceState.getState().hasNetwork,
       hasStorageFailure: this.services.database.state.getState().writeError !== null,
       hasRecentConflict: this.conflictTimer.isPending(),

@@ -22,6 +22,7 @@ interface SessionInputs {
   pull: PullState;
   socket: SocketState;
   senderBlocker: SyncBlocker | null;
+  lastAcceptedRevision: number;
   hasNetwork: boolean;
   hasStorageFailure: boolean;
   hasRecentConflict: boolean;
@@ -51,7 +52,9 @@ function getSyncStatus(inputs: SessionInputs, blocker: SyncBlocker | null): Sync
   if (blocker) {
     return STATUS_BY_BLOCKER[blocker];
   }
-  return inputs.record.pendingOpCount === 0 && inputs.pull.isCaughtUp ? 'synced' : 'syncing';
+  const { record, pull, lastAcceptedRevision } = inputs;
+  const isCaughtUp = pull.isCaughtUp && record.syncCursor >= lastAcceptedRevision;
+  return record.pendingOpCount === 0 && isCaughtUp ? 'synced' : 'syncing';
 }
 
 function getLoadStatus({
@@ -76,7 +79,7 @@ function getLoadProgress({ record, pull }: SessionInputs): number {
 export function getSessionState(inputs: SessionInputs): ProjectSessionState {
   const { record, pull, socket } = inputs;
   const syncBlocker = getSyncBlocker(inputs);
-  const isServerReachable = inputs.hasNetwork && record.hasAccess && pull.isCaughtUp;
+  const isServerReachable = inputs.hasNetwork && record.hasAccess && pull.blocker === null;
   return {
     project: record.project,
     loadStatus: getLoadStatus(inputs),

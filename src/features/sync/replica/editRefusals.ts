@@ -3,8 +3,8 @@ import { MAX_LIVE_ITEMS } from '@inkhall/core/protocol/limits';
 import { findExceededOpLimit } from '@inkhall/core/protocol/opLimits';
 import type { ItemEdit } from '@inkhall/core/protocol/ops';
 import { hasWriteAccess } from '@inkhall/core/protocol/projects';
-import { collectLostText, getTypedText } from './lostText';
-import type { ProjectReplica } from '../replica/ProjectReplica';
+import { collectLostText, getTypedText } from '../queue/lostText';
+import type { ProjectReplica } from './ProjectReplica';
 import type { EditRefusal, LostText } from '../types';
 
 const ITEM_COUNT_CHANGE_BY_KIND = { create: 1, update: 0, delete: -1 };

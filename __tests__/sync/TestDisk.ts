@@ -1,0 +1,42 @@
+import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
+import databaseLogger from '@nozbe/watermelondb/utils/common/logger';
+import { randomUUID } from 'node:crypto';
+import { openLocalDatabase } from '../../src/shared/database/LocalDatabase';
+import { databaseMigrations, databaseSchema } from '../../src/shared/database/schema';
+
+databaseLogger.silence();
+
+interface Transaction {
+  commit(): void;
+  fail(): void;
+}
+
+/** An in-memory SQLite database that survives an app restart, and whose transactions a test controls. */
+export class TestDisk {
+  /** A test replaces this to fail, delay or lose transactions. */
+  onTransaction = (transaction: Transaction) => transaction.commit();
+
+  private readonly adapter = new SQLiteAdapter({
+    schema: databaseSchema,
+    migrations: databaseMigrations,
+    dbName: `file:${randomUUID()}?mode=memory`,
+  });
+
+  setFull(isFull: boolean) {
+    this.onTransaction = transaction => (isFull ? transaction.fail() : transaction.commit());
+  }
+
+  createDatabaseAdapter = async () => {
+    const adapter = Object.create(this.adapter);
+    adapter.unsafeExecute = (work, callback) =>
+      this.onTransaction({
+        commit: () => this.adapter.unsafeExecute(work, callback),
+        fail: () => callback({ error: new Error('database or disk is full') }),
+      });
+    return adapter;
+  };
+
+  openDatabase() {
+    return openLocalDatabase(this);
+  }
+}
