@@ -28,7 +28,7 @@ const DEFAULT_MEMBERS: MemberSeed[] = [
   { user: TEST_ACCOUNTS.viewer, role: 'viewer' },
 ];
 
-const getTestPasswordHash = once(() => hashPassword(TEST_PASSWORD));
+export const getTestPasswordHash = once(() => hashPassword(TEST_PASSWORD));
 
 /** A store, and the rooms to notify when a server is running on it in this process. */
 type SeedTarget = Pick<ServerContext, 'store'> & Partial<Pick<ServerContext, 'rooms'>>;

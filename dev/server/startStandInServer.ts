@@ -47,6 +47,7 @@ export interface StandInOptions {
   hasSampleProjects?: boolean;
   hasSingleSignOn?: boolean;
   settings?: Partial<ServerSettings>;
+  trustedProxies?: string[];
   log?: LogSettings;
 }
 
@@ -127,7 +128,7 @@ export async function startStandInServer(options: StandInOptions = {}): Promise<
   const app = await buildServer(context, {
     tls,
     log,
-    trustedProxies: [],
+    trustedProxies: options.trustedProxies ?? [],
     extendApp: scope => {
       addRequestRecorder(scope, requests, basePath);
       addFaultHooks(scope, rules);

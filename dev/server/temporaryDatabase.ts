@@ -6,6 +6,9 @@ const MAINTENANCE_URL =
 
 export interface TemporaryDatabase {
   url: string;
+  /** Terminates all connections to the database, and refuses new ones. */
+  blockConnections(): Promise<void>;
+  allowConnections(): Promise<void>;
   dropDatabase(): Promise<void>;
 }
 
@@ -36,6 +39,16 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   url.pathname = name;
   return {
     url: url.href,
+    async blockConnections() {
+      await executeSql(MAINTENANCE_URL, `alter database ${name} allow_connections false`);
+      await executeSql(
+        MAINTENANCE_URL,
+        `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}'`,
+      );
+    },
+    async allowConnections() {
+      await executeSql(MAINTENANCE_URL, `alter database ${name} allow_connections true`);
+    },
     async dropDatabase() {
       await executeSql(MAINTENANCE_URL, `drop database ${name}`);
     },

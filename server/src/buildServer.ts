@@ -6,6 +6,7 @@ import { registerAuthRoutes } from './auth/authRoutes';
 import { revalidateSockets } from './auth/revalidateSockets';
 import type { ServerContext } from './context';
 import { registerDataRoutes } from './dataRoutes';
+import { ignoreContentTypeWithoutBody } from './http/emptyBody';
 import { handleError, handleUnknownRoute } from './http/errorHandler';
 import { HttpError } from './http/HttpError';
 import { createLoggingOptions, type LogSettings } from './http/logging';
@@ -49,7 +50,8 @@ function createApp({ settings }: ServerContext, options: HttpOptions): App {
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
-  app.addHook('onRequest', async (_request, reply) => {
+  app.addHook('onRequest', async (request, reply) => {
+    ignoreContentTypeWithoutBody(request);
     reply.headers(DEFAULT_HEADERS);
   });
   return app;

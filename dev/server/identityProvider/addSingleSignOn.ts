@@ -1,19 +1,13 @@
-import { Agent } from 'node:https';
 import type { ServerSettings } from '@inkhall/server/context';
 import type { App } from '@inkhall/server/http/types';
 import { OidcProvider, type OidcSettings } from '@inkhall/server/sso/OidcProvider';
-import axios from 'axios';
+import { createApiClient } from '../apiClient';
 import { IDENTITY_PATH, OIDC_CLIENT } from './createProvider';
 import { registerIdentityRoutes } from './identityRoutes';
 
 /** The global `fetch` cannot be made to trust a CA that is generated after the process starts. */
 function createJsonFetch(caCertificatePem: string): OidcSettings['fetch'] {
-  const httpClient = axios.create({
-    adapter: 'http',
-    httpsAgent: new Agent({ ca: caCertificatePem }),
-    proxy: false,
-    validateStatus: null,
-  });
+  const httpClient = createApiClient({ caCertificatePem });
   return async (url, { method, headers, body }) => {
     const { data, status } = await httpClient.request({ url, method, headers, data: body });
     return Response.json(data, { status });
