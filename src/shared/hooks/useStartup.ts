@@ -5,7 +5,7 @@ interface Stoppable {
   stop(): void;
 }
 
-type Startup<Services> =
+export type Startup<Services> =
   | { status: 'starting' }
   | { status: 'failed'; retryStart: () => void }
   | { status: 'running'; services: Services };

@@ -1,13 +1,16 @@
-import { createContext, useContext, type PropsWithChildren, type ReactElement } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { usePreference } from '../preferences/usePreference';
-import { APPEARANCE_PREFERENCE } from './appearance';
+import type { AppearanceSetting } from './appearance';
 import { THEMES, type Theme } from './tokens';
 
 const ThemeContext = createContext(THEMES.light);
 
-export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
-  const [appearance] = usePreference(APPEARANCE_PREFERENCE);
+interface ThemeProviderProps {
+  appearance: AppearanceSetting;
+  children: ReactNode;
+}
+
+export function ThemeProvider({ appearance, children }: ThemeProviderProps): ReactElement {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const theme = THEMES[appearance === 'system' ? systemScheme : appearance];
   return <ThemeContext value={theme}>{children}</ThemeContext>;

@@ -2,6 +2,7 @@ import { CURSOR_COLORS } from '@inkhall/core/design/palettes';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { useTheme } from '../theme/ThemeProvider';
 import { Text } from './Text';
 
 const DEFAULT_SIZE = 40;
@@ -11,6 +12,8 @@ interface AvatarProps {
   color?: string | null;
   /** Below DEFAULT_SIZE the avatar shows one initial instead of two. */
   size?: number;
+  /** Draws the initials in `color` on white, for use on a bar of that colour. */
+  isInverted?: boolean;
 }
 
 function getInitials(displayName: string, maxCount: number): string {
@@ -22,9 +25,16 @@ function getInitials(displayName: string, maxCount: number): string {
     .toUpperCase();
 }
 
-export function Avatar({ displayName, color, size = DEFAULT_SIZE }: AvatarProps): ReactElement {
+export function Avatar({
+  displayName,
+  color,
+  size = DEFAULT_SIZE,
+  isInverted = false,
+}: AvatarProps): ReactElement {
   const isSmall = size < DEFAULT_SIZE;
-  const backgroundColor = color ?? CURSOR_COLORS.slate;
+  const { onSolid } = useTheme().colors;
+  const userColor = color ?? CURSOR_COLORS.slate;
+  const [backgroundColor, textColor] = isInverted ? [onSolid, userColor] : [userColor, onSolid];
   return (
     <View
       aria-hidden
@@ -36,7 +46,7 @@ export function Avatar({ displayName, color, size = DEFAULT_SIZE }: AvatarProps)
       <Text
         variant={isSmall ? 'caption' : 'body'}
         weight="semiBold"
-        color="onSolid"
+        style={{ color: textColor }}
         allowFontScaling={false}
       >
         {getInitials(displayName, isSmall ? 1 : 2)}

@@ -26,6 +26,8 @@ export interface ButtonProps {
   isCompact?: boolean;
   isDisabled?: boolean;
   isLoading?: boolean;
+  /** Reported to screen readers by a button that toggles. */
+  isSelected?: boolean;
   /** Replaces `label` for screen readers. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -40,6 +42,7 @@ export function Button({
   isCompact = false,
   isDisabled = false,
   isLoading = false,
+  isSelected,
   accessibilityLabel = label,
   style,
 }: ButtonProps): ReactElement {
@@ -51,6 +54,7 @@ export function Button({
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
+      aria-selected={isSelected}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       style={[

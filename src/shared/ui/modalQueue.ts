@@ -38,3 +38,16 @@ export function useIsFirstInModalQueue(): boolean {
 export function useIsCoveredByModal(): boolean {
   return useStore(useModalQueue(), ({ modalIds }) => modalIds.length > 0);
 }
+
+/** Returns a function that runs its callback once the open modals are gone, as focusing an input below them requires. */
+export function useRunAfterModals(): (callback: () => void) => void {
+  const queue = useModalQueue();
+  return callback => {
+    const unsubscribe = queue.subscribe(({ modalIds }) => {
+      if (modalIds.length === 0) {
+        unsubscribe();
+        callback();
+      }
+    });
+  };
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../../../shared/theme/makeStyles';
+import { DocumentNotices } from '../../documents/components/DocumentNotices';
+import { FollowInvitation } from '../../presence/components/FollowInvitation';
+import { SyncNotices } from '../../sync/components/SyncNotices';
+import type { Workspace } from '../openWorkspace';
+
+/** Stacks the banners of every feature at the top of the canvas. */
+export function NoticeColumn({ workspace }: { workspace: Workspace }): ReactElement {
+  const styles = useStyles();
+  const { left, right } = useSafeAreaInsets();
+  return (
+    <View style={[styles.column, { left, right }]}>
+      <SyncNotices session={workspace.session} />
+      <DocumentNotices documents={workspace.documents} />
+      <FollowInvitation presence={workspace.presence} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  column: {
+    position: 'absolute',
+    top: 0,
+    gap: spacing.xs,
+    padding: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+}));
