@@ -75,6 +75,15 @@ export function registerAssetRoutes(
   );
 
   app.get(
+    '/projects/:projectId/assets/:assetId/pages',
+    { schema: { params: assetParamsSchema } },
+    async request => {
+      const asset = await requireReadableAsset(store, request);
+      return { pageCount: asset.pageCount ?? (await converter.countPages(asset)) };
+    },
+  );
+
+  app.get(
     '/projects/:projectId/assets/:assetId/pages/:pageNumber',
     { schema: { params: pageParamsSchema, querystring: pageQuerySchema } },
     async (request, reply) => {

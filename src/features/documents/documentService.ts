@@ -1,3 +1,4 @@
+import { differenceBy } from 'es-toolkit';
 import type { Account } from '../../shared/api/account';
 import { createRequiredContext } from '../../shared/hooks/createRequiredContext';
 import type { Logger } from '../../shared/logging/logger';
@@ -30,8 +31,22 @@ function getAccountDirectory(platform: PlatformServices, accountKey: string): st
   return `${platform.fileStorage.dataDirectory}/documents/${accountKey}`;
 }
 
+function subscribeToProjectRemovals(
+  syncEngine: SyncEngine,
+  listener: (projectId: string) => void,
+): () => void {
+  return syncEngine.projectList.subscribe((list, previousList) => {
+    const removedEntries = differenceBy(
+      previousList.entries,
+      list.entries,
+      entry => entry.project.id,
+    );
+    removedEntries.forEach(entry => listener(entry.project.id));
+  });
+}
+
 export function createDocumentService(options: DocumentServiceOptions): DocumentService {
-  const { account, platform } = options;
+  const { account, platform, syncEngine, logger } = options;
   const accountDirectory = getAccountDirectory(platform, account.accountKey);
   const fileCache = new FileCache({
     httpClient: account.httpClient,
@@ -44,7 +59,21 @@ export function createDocumentService(options: DocumentServiceOptions): Document
     fileCache,
     stagingDirectory: `${accountDirectory}/uploads`,
   });
-  return { ...options, fileCache, uploadQueue, stop: () => uploadQueue.abortAllUploads() };
+  const unsubscribe = subscribeToProjectRemovals(syncEngine, projectId => {
+    uploadQueue
+      .removeStagedFiles(projectId)
+      .catch((error: unknown) => logger.logError('Removing staged uploads failed', error));
+  });
+
+  return {
+    ...options,
+    fileCache,
+    uploadQueue,
+    stop() {
+      unsubscribe();
+      uploadQueue.abortAllUploads();
+    },
+  };
 }
 
 export function removeAccountFiles(platform: PlatformServices, accountKey: string): Promise<void> {

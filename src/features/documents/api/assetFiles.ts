@@ -1,6 +1,9 @@
 import { findExtensionByMimeType } from '@inkhall/core/documents/documentTypes';
 import { getPageImageExtension } from '@inkhall/core/documents/pageImages';
 
+/** The server may have to convert or render a file before it sends the first byte. */
+export const CONVERSION_TIMEOUT_MS = 120_000;
+
 /** A file on the server whose content never changes for its `url`. */
 export interface RemoteFile {
   /** The path and query, relative to `dataUrl`. */
@@ -14,7 +17,7 @@ export interface AssetReference {
   mimeType: string;
 }
 
-function getAssetUrl(projectId: string, { assetId }: AssetReference): string {
+export function getAssetUrl(projectId: string, { assetId }: AssetReference): string {
   return `/projects/${projectId}/assets/${assetId}`;
 }
 

@@ -1,13 +1,11 @@
 import type { AxiosInstance } from 'axios';
 import { ApiError } from '../../../shared/api/ApiError';
 import type { FileStorage } from '../../../shared/platform/files';
+import { CONVERSION_TIMEOUT_MS } from './assetFiles';
 import { STALL_TIMEOUT_MS, sendTransferRequest, type TransferOptions } from './sendTransferRequest';
 
 /** React Native buffers a whole response and decodes it on the JavaScript thread. */
 export const RANGE_BYTES = 1024 * 1024;
-
-/** The server converts or renders a file before it sends the first byte. */
-const FIRST_BYTE_TIMEOUT_MS = 120_000;
 
 const PARTIAL_CONTENT_STATUS = 206;
 const CONTENT_RANGE_PATTERN = /^bytes (\d+)-\d+\/(\d+)$/;
@@ -41,7 +39,7 @@ async function fetchNextRange(
       Range: `bytes=${startOffset}-${startOffset + RANGE_BYTES - 1}`,
       'If-Range': previousRange?.entityTag,
     },
-    initialTimeoutMs: previousRange ? STALL_TIMEOUT_MS : FIRST_BYTE_TIMEOUT_MS,
+    initialTimeoutMs: previousRange ? STALL_TIMEOUT_MS : CONVERSION_TIMEOUT_MS,
     onProgress: ({ loaded, total = RANGE_BYTES }) => {
       // A first range of full length does not reveal the file size until it is complete.
       if (previousRange || total !== RANGE_BYTES) {

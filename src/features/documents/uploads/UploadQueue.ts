@@ -1,4 +1,4 @@
-import { findExtensionByMimeType } from '@inkhall/core/documents/documentTypes';
+import { findExtensionByMimeType, isOfficeDocument } from '@inkhall/core/documents/documentTypes';
 import type { DocumentAsset } from '@inkhall/core/protocol/assets';
 import type { ItemPatch } from '@inkhall/core/protocol/ops';
 import pLimit from 'p-limit';
@@ -9,6 +9,7 @@ import type { Logger } from '../../../shared/logging/logger';
 import type { PlatformServices } from '../../../shared/platform/types';
 import type { SyncEngine } from '../../sync/types';
 import { getOriginalFile } from '../api/assetFiles';
+import { fetchPageCount } from '../api/fetchPageCount';
 import { uploadAsset } from '../api/uploadAsset';
 import type { FileCache } from '../cache/FileCache';
 
@@ -67,6 +68,11 @@ export class UploadQueue {
     }));
   }
 
+  removeStagedFiles(projectId: string): Promise<void> {
+    const { platform, stagingDirectory } = this.options;
+    return platform.fileStorage.removePath(`${stagingDirectory}/${projectId}`);
+  }
+
   /** Returns undefined for an asset that this phone has not handled since the app started. */
   getStatus(assetId: string): UploadStatus | undefined {
     return this.statusByAssetId.getState()[assetId];
@@ -80,8 +86,8 @@ export class UploadQueue {
     const controller = new AbortController();
     this.controllerByAssetId.set(task.assetId, controller);
     this.setStatus(task.assetId, { uploadState: 'uploading', progress: 0 });
-    this.limitUploads(() => this.runUpload(task, controller.signal)).catch((error: unknown) =>
-      this.options.logger.logError(`Recording the upload of asset ${task.assetId} failed`, error),
+    this.runUpload(task, controller.signal).catch((error: unknown) =>
+      this.options.logger.logError(`Finishing the upload of asset ${task.assetId} failed`, error),
     );
   }
 
@@ -99,8 +105,9 @@ export class UploadQueue {
     this.setStatus(assetId, { uploadState: 'failed', httpStatus: null });
   }
 
-  /** Writes `status` to the task's item, where other people see it. */
-  publishStatus({ projectId, itemId }: UploadTask, status: UploadStatus): Promise<void> {
+  /** Stores `status`, and writes it to the task's item, where other people see it. */
+  publishStatus({ projectId, itemId, assetId }: UploadTask, status: UploadStatus): Promise<void> {
+    this.setStatus(assetId, status);
     return this.options.syncEngine.updateItem(projectId, itemId, buildUploadPatch(status));
   }
 
@@ -110,17 +117,27 @@ export class UploadQueue {
   }
 
   private async runUpload(task: UploadTask, signal: AbortSignal): Promise<void> {
-    const { fileCache } = this.options;
-    const status = await this.sendFile(task, signal);
+    const status = await this.limitUploads(() => this.sendFile(task, signal));
     if (signal.aborted) {
       return;
     }
     this.controllerByAssetId.delete(task.assetId);
-    this.setStatus(task.assetId, status);
     await this.publishStatus(task, status);
     if (status.uploadState === 'done') {
-      const asset = { assetId: task.assetId, mimeType: status.asset.mimeType };
-      await fileCache.importFile(getOriginalFile(task.projectId, asset), this.getStagingPath(task));
+      await this.finishUpload(task, status.asset);
+    }
+  }
+
+  private async finishUpload(task: UploadTask, asset: DocumentAsset): Promise<void> {
+    const { account, fileCache } = this.options;
+    const { mimeType } = asset;
+    const originalFile = getOriginalFile(task.projectId, { ...task, mimeType });
+    await fileCache.importFile(originalFile, this.getStagingPath(task));
+
+    // The upload's response does not wait for a slow conversion.
+    if (!asset.pageCount && isOfficeDocument(mimeType) && account.hasFeature('assetPreviews')) {
+      const pageCount = await fetchPageCount(account.httpClient, task.projectId, task);
+      await this.publishStatus(task, { uploadState: 'done', asset: { ...asset, pageCount } });
     }
   }
 

@@ -19,9 +19,9 @@ export class FileRefusalError extends Error {
 
   constructor(
     readonly refusal: FileRefusal,
-    cause?: unknown,
+    message = `File refused with reason ${refusal.reason}`,
   ) {
-    super(`File refused with reason ${refusal.reason}`, { cause });
+    super(message);
   }
 }
 
@@ -63,7 +63,7 @@ async function measureFile(fileStorage: FileStorage, file: LocalFile): Promise<S
   try {
     return { ...file, sizeBytes, imageSize: await fileStorage.getImageSize(file.path) };
   } catch (error) {
-    throw new FileRefusalError({ reason: 'damaged' }, error);
+    throw new FileRefusalError({ reason: 'damaged' }, String(error));
   }
 }
 
