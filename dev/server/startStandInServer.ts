@@ -21,9 +21,11 @@ import { addFaultHooks, summarizeRequest } from './faults/faultHooks';
 import { registerFaultRoutes } from './faults/faultRoutes';
 import { FaultRules, type RequestSummary } from './faults/FaultRules';
 import { Faults } from './faults/Faults';
+import { addSingleSignOn } from './identityProvider/addSingleSignOn';
 import { createMemoryStore } from './memoryStore/createMemoryStore';
 import type { MemoryState } from './memoryStore/memoryState';
 import { persistState, readStateFile } from './memoryStore/stateFile';
+import { addSampleProjects } from './samples/addSampleProjects';
 import {
   DEFAULT_LIFETIMES,
   commitEdits,
@@ -42,8 +44,8 @@ export interface StandInOptions {
   basePath?: string;
   /** Holds the state and `ca.pem` between runs. The default is a directory that `close` removes. */
   dataDirectory?: string;
-  /** Selects the PostgreSQL store instead of the in-memory one. */
-  databaseUrl?: string;
+  /** Replaces the in-memory store. */
+  openStore?(): Promise<Store>;
   hasSampleProjects?: boolean;
   hasSingleSignOn?: boolean;
   settings?: Partial<ServerSettings>;
@@ -67,15 +69,12 @@ export interface StandInServer {
   close(): Promise<void>;
 }
 
-// The optional parts are imported on demand, because most tests start a server without them.
-
 async function openStore(
+  options: StandInOptions,
   dataDirectory: string,
-  databaseUrl?: string,
 ): Promise<{ store: Store; memoryState: MemoryState | null }> {
-  if (databaseUrl !== undefined) {
-    const { openPostgresStore } = await import('@inkhall/server/store/postgres/openPostgresStore');
-    return { store: await openPostgresStore(databaseUrl), memoryState: null };
+  if (options.openStore) {
+    return { store: await options.openStore(), memoryState: null };
   }
   const memoryState = readStateFile(dataDirectory);
   return { store: createMemoryStore(memoryState), memoryState };
@@ -84,7 +83,6 @@ async function openStore(
 async function seedStore(context: ServerContext, options: StandInOptions): Promise<void> {
   const isStoreNew = await seedTestAccounts(context.store);
   if (isStoreNew && options.hasSampleProjects) {
-    const { addSampleProjects } = await import('./samples/addSampleProjects');
     await addSampleProjects(context);
   }
 }
@@ -110,9 +108,6 @@ export async function startStandInServer(options: StandInOptions = {}): Promise<
 
   const authority = await CertificateAuthority.open(dataDirectory, host);
   const tls = await authority.issueCertificate();
-  const ssoModule = options.hasSingleSignOn
-    ? await import('./identityProvider/addSingleSignOn')
-    : null;
   const { store, memoryState } = await openStore(dataDirectory, options.databaseUrl);
   const context = await createServerContext(store, {
     publicUrl: `https://${host}${basePath}`,
@@ -132,7 +127,9 @@ export async function startStandInServer(options: StandInOptions = {}): Promise<
     extendApp: scope => {
       addRequestRecorder(scope, requests, basePath);
       addFaultHooks(scope, rules);
-      ssoModule?.addSingleSignOn(scope, context.settings, authority.certificatePem);
+      if (options.hasSingleSignOn) {
+        addSingleSignOn(scope, context.settings, authority.certificatePem);
+      }
       if (memoryState && options.dataDirectory) {
         persistState(scope, dataDirectory, memoryState);
       }

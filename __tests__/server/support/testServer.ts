@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { openPostgresStore } from '@inkhall/server/store/postgres/openPostgresStore';
 import type { UserRecord } from '@inkhall/server/store/types';
 import { createUser } from '@inkhall/server/users/createUser';
 import { RoomClient, openRoomSocket } from '../../../dev/RoomClient';
@@ -13,7 +14,10 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 /** Starts the routes on an empty PostgreSQL database, with a client for each role in a seeded project. */
 export async function startTestServer(options: StandInOptions = {}) {
   const database = await createTemporaryDatabase();
-  const server = await startStandInServer({ ...options, databaseUrl: database.url });
+  const server = await startStandInServer({
+    ...options,
+    openStore: () => openPostgresStore(database.url),
+  });
 
   async function signIn(user) {
     const tokens = await server.startSession(user);

@@ -94,7 +94,7 @@ export class Faults {
 
   private getMemoryState(): MemoryState {
     if (!this.targets.memoryState) {
-      throw new Error('This fault requires the in-memory store, but databaseUrl is set');
+      throw new Error('This fault requires the in-memory store, but openStore is set');
     }
     return this.targets.memoryState;
   }
