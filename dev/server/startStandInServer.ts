@@ -108,7 +108,7 @@ export async function startStandInServer(options: StandInOptions = {}): Promise<
 
   const authority = await CertificateAuthority.open(dataDirectory, host);
   const tls = await authority.issueCertificate();
-  const { store, memoryState } = await openStore(dataDirectory, options.databaseUrl);
+  const { store, memoryState } = await openStore(options, dataDirectory);
   const context = await createServerContext(store, {
     publicUrl: `https://${host}${basePath}`,
     pinnedKeys: [computePin(tls.cert)],
