@@ -42,7 +42,7 @@ export async function createPreviewPlatform(deviceName: string): Promise<Platfor
     subscribeToNetwork,
     pickFile: () => pickFile(fileStorage),
     shareFile: async file => downloadFile(fileStorage, file),
-    openSystemSettings: async () => window.alert('A phone opens its system settings here.'),
+    openSystemSettings: async () => console.info('A phone opens its system settings here.'),
     PdfView,
     FileWebView,
     SignInWebView,
