@@ -103,6 +103,15 @@ test('a manual pan stops following', async () => {
   expect(fixture.canvas.getCamera().x).toBe(50);
 });
 
+test('a zoom below MIN_ZOOM returns to MIN_ZOOM when following stops', async () => {
+  await sendViewport(presenter, { zoom: MIN_ZOOM, ...TABLET_SIZE });
+
+  following.stopFollowing();
+  await advanceClock();
+
+  expect(fixture.canvas.getCamera().zoom).toBe(MIN_ZOOM);
+});
+
 test('following ends, with a notice, when the presentation stops', async () => {
   presenter.sendMessage({ type: 'present_stop' });
   await advanceClock();

@@ -44,6 +44,12 @@ test('sends only the latest of the events that arrive within one interval', () =
   expect(observer.listEvents().map(event => event.x)).toEqual([1, 3]);
 });
 
+test('does not send a client a batch that holds only its own event', () => {
+  observer.sendMessage(buildPresenceMessage());
+
+  expect(observer.listEvents()).toEqual([]);
+});
+
 test('stops its timer when no event is waiting', () => {
   sendCursors(joinClients(3));
 

@@ -1,7 +1,7 @@
 import { MAX_SOCKET_FRAMES_PER_SECOND } from '@inkhall/core/protocol/limits';
 import { CONGESTED_BUFFER_BYTES, MAX_BUFFER_BYTES } from '@inkhall/server/realtime/Connection';
 import { MAX_PREVIEW_SENDERS } from '@inkhall/server/realtime/PreviewLimiter';
-import { RoomRegistry } from '@inkhall/server/realtime/RoomRegistry';
+import { MAX_SOCKETS_PER_USER, RoomRegistry } from '@inkhall/server/realtime/RoomRegistry';
 import { PROJECT_ID, buildNote } from '../../support/factories';
 import { joinMemoryRoom } from './memoryRoom';
 import { buildPreviewMessage } from './messages';
@@ -16,6 +16,12 @@ let client;
 beforeEach(() => {
   rooms = new RoomRegistry();
   client = joinMemoryRoom(rooms);
+});
+
+test('refuses a socket over MAX_SOCKETS_PER_USER', () => {
+  const sockets = Array.from({ length: MAX_SOCKETS_PER_USER }, () => joinMemoryRoom(rooms));
+
+  expect(sockets.slice(-2).map(socket => socket.isOpen)).toEqual([true, false]);
 });
 
 describe('backlog', () => {
@@ -55,6 +61,16 @@ describe('liveness', () => {
     for (let frameCount = 0; frameCount < 5 * MAX_SOCKET_FRAMES_PER_SECOND; frameCount++) {
       client.sendMessage({ type: 'ping' });
       jest.advanceTimersByTime(1000 / MAX_SOCKET_FRAMES_PER_SECOND);
+    }
+
+    expect(client.isOpen).toBe(true);
+  });
+
+  test('keeps a client whose frames of 3 s arrive together after a stall', () => {
+    jest.advanceTimersByTime(3000);
+
+    for (let frameCount = 0; frameCount < 3 * MAX_SOCKET_FRAMES_PER_SECOND; frameCount++) {
+      client.sendMessage({ type: 'ping' });
     }
 
     expect(client.isOpen).toBe(true);

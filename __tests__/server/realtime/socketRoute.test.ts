@@ -128,7 +128,7 @@ describe('relaying', () => {
     const sender = await fixture.joinRoom(editor);
 
     sender.sendMessage(buildPresenceMessage());
-    await sender.waitForMessage('presence');
+    await sender.exchangePing();
     await outsider.exchangePing();
 
     expect(outsider.listMessages('presence')).toEqual([]);

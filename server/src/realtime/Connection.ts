@@ -8,10 +8,13 @@ import { InvalidFrameError, decodeFrame, encodeFrame } from './frames';
 
 const CLOSE_CODE_UNSUPPORTED_DATA = 1003;
 const CLOSE_CODE_INVALID_PAYLOAD = 1007;
-const CLOSE_CODE_POLICY_VIOLATION = 1008;
+export const CLOSE_CODE_POLICY_VIOLATION = 1008;
 
 const CONNECTION_ID_BYTES = 6;
 const TEXT_FRAME_OPTIONS = { binary: false };
+
+/** After a network stall, frames that were sent at a permitted rate arrive all at once. */
+const MAX_FRAME_BURST = 4 * MAX_SOCKET_FRAMES_PER_SECOND;
 
 /** Above this backlog a client gets no presence and no stroke previews. */
 export const CONGESTED_BUFFER_BYTES = 64 * 1024;
@@ -118,11 +121,11 @@ export class Connection {
     listener?.onClose();
   }
 
-  /** A token bucket that holds one second of frames. Returns false when it is empty. */
+  /** Takes one frame from a token bucket. Returns false when the bucket is empty. */
   private consumeFrameAllowance(): boolean {
     const nowMs = performance.now();
     const refill = ((nowMs - this.lastMessageAtMs) / 1000) * MAX_SOCKET_FRAMES_PER_SECOND;
-    this.frameAllowance = Math.min(this.frameAllowance + refill, MAX_SOCKET_FRAMES_PER_SECOND) - 1;
+    this.frameAllowance = Math.min(this.frameAllowance + refill, MAX_FRAME_BURST) - 1;
     this.lastMessageAtMs = nowMs;
     return this.frameAllowance >= 0;
   }

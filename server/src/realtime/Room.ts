@@ -120,9 +120,10 @@ export class Room {
     message: ServerMessage,
     isReceiver: (connection: Connection) => boolean = () => true,
   ): void {
-    const frame = encodeFrame(message);
+    let frame: Buffer | undefined;
     for (const connection of this.connections) {
       if (isReceiver(connection)) {
+        frame ??= encodeFrame(message);
         connection.sendFrames(frame);
       }
     }
@@ -198,13 +199,15 @@ export class Room {
       return;
     }
     const { events, keyframes, moves } = this.presenceQueue.takeBatch();
+    const isReceiver = ({ isCongested, peer }: Connection): boolean =>
+      !isCongested && events.some(event => event.connectionId !== peer.connectionId);
     this.broadcastMessage(
       { type: 'presence', events },
-      receiver => !receiver.canReadCursorMoves && !receiver.isCongested,
+      connection => !connection.canReadCursorMoves && isReceiver(connection),
     );
     this.broadcastMessage(
       { type: 'presence', events: keyframes, moves },
-      receiver => receiver.canReadCursorMoves && !receiver.isCongested,
+      connection => connection.canReadCursorMoves && isReceiver(connection),
     );
   }
 }

@@ -1,15 +1,26 @@
 import type { Role } from '@inkhall/core/protocol/projects';
 import { CLOSE_CODE_ACCESS_LOST, CLOSE_CODE_SESSION_ENDED } from '@inkhall/core/protocol/realtime';
-import type { Connection } from './Connection';
+import { CLOSE_CODE_POLICY_VIOLATION, type Connection } from './Connection';
 import type { ItemChanges } from './frames';
 import { Room, type RoomProject } from './Room';
+
+/** Bounds the memory that one account can hold, and leaves room for accounts shared by many devices. */
+export const MAX_SOCKETS_PER_USER = 500;
 
 /** The rooms of all projects that have an open socket. The routes call it after they commit. */
 export class RoomRegistry {
   private readonly rooms = new Map<string, Room>();
 
-  joinRoom(connection: Connection, revision: number, dataEpoch: string): Room {
-    const { projectId } = connection;
+  joinRoom(connection: Connection, revision: number, dataEpoch: string): void {
+    const { projectId, userId } = connection;
+    const socketCount = this.listConnections().filter(other => other.userId === userId).length;
+    if (socketCount >= MAX_SOCKETS_PER_USER) {
+      connection.closeSocket(
+        CLOSE_CODE_POLICY_VIOLATION,
+        `Socket count exceeds MAX_SOCKETS_PER_USER ${MAX_SOCKETS_PER_USER}`,
+      );
+      return;
+    }
     const room = this.rooms.get(projectId) ?? new Room(revision, dataEpoch);
     this.rooms.set(projectId, room);
     room.advanceRevision(revision);
@@ -23,11 +34,14 @@ export class RoomRegistry {
         }
       },
     });
-    return room;
   }
 
   listConnections(): Connection[] {
     return [...this.rooms.values()].flatMap(room => [...room.connections]);
+  }
+
+  advanceRevision(projectId: string, revision: number): void {
+    this.rooms.get(projectId)?.advanceRevision(revision);
   }
 
   broadcastItemChanges(projectId: string, changes: ItemChanges): void {

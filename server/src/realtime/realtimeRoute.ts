@@ -40,11 +40,11 @@ async function admitSocket(
     return;
   }
   const access = { ...caller, projectId: project.id, role: project.role };
-  const room = rooms.joinRoom(new Connection(socket, access), project.revision, dataEpoch.value);
+  rooms.joinRoom(new Connection(socket, access), project.revision, dataEpoch.value);
 
   // An op that was committed during the handshake had no room to report its revision to.
   const latestProject = await store.projects.findById(project.id);
-  room.advanceRevision(latestProject?.revision ?? 0);
+  rooms.advanceRevision(project.id, latestProject?.revision ?? 0);
 }
 
 function scheduleRoomChecks(app: App, rooms: RoomRegistry): void {

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAndroidBack } from '../../../shared/hooks/useAndroidBack';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { makeStyles } from '../../../shared/theme/makeStyles';
 import { Icon } from '../../../shared/ui/Icon';
@@ -27,6 +28,10 @@ export function ModeBar({ color, leading, title, subtitle, onStop }: ModeBarProp
     paddingRight: insets.right,
   };
   useAnnouncement(title);
+  useAndroidBack(() => {
+    onStop();
+    return true;
+  });
 
   return (
     <View style={[safeAreaPadding, { backgroundColor: color }]}>

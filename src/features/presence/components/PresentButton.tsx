@@ -25,6 +25,7 @@ export function PresentButton({ presence }: PresenceProps): ReactElement | null 
   return (
     <Touchable
       aria-label={t('present')}
+      aria-disabled={!isInRoom}
       accessibilityHint={isInRoom ? undefined : t('notices.presentingUnavailable')}
       onPress={() => presence.presentation.startPresenting()}
       style={styles.target}

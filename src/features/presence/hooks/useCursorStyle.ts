@@ -30,7 +30,7 @@ export function useCursorStyle(
 ): AnimatedStyle<ViewStyle> {
   const { cameraValue } = canvas;
   const size = useStore(canvas.state, state => state.size);
-  const position = useSharedValue({ ...getCursorPosition(roster, connectionId) });
+  const position = useSharedValue(getCursorPosition(roster, connectionId));
   const opacity = useSharedValue(1);
 
   useEffect(() => {
