@@ -16,6 +16,8 @@ describe('parseNoteList', () => {
     ['Windows line ends', 'Ship it\r\nFix tests\r\n'],
     ['blank lines and spaces', '\uFEFF\n  Ship it \u00A0\n \n\nFix tests\n\n'],
     ['Markdown bullets', '- Ship it\n  * Fix tests\n-'],
+    ['a fenced list', '```text\nShip it\n---\nFix tests\n```'],
+    ['no-break spaces and control characters', 'Ship\u00A0it\u0000\nFix\u00A0tests'],
     ['a task list', '- [x] Ship it\n- [ ] Fix tests'],
     ['typographic bullets', '•Ship it\u2028– Fix tests'],
     ['bullets from Word', '\uF0B7\tShip it\r\no\tFix tests'],

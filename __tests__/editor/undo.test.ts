@@ -70,6 +70,16 @@ test.each([
   expect([board.getOpCount(), board.notices]).toEqual([opCount, ['stepObsolete']]);
 });
 
+test('moves the camera to an undone change that is off screen', async () => {
+  const board = await openTestEditor([note], { camera: { x: 5000, y: 5000, zoom: 1 } });
+  updateNote(board, { x: 1 });
+
+  board.editor.history.undoStep();
+  await board.waitForCameraRest();
+
+  expect(board.canvas.getCamera()).toMatchObject({ x: expect.closeTo(150), zoom: 1 });
+});
+
 test('records no step for a remote change', async () => {
   const board = await openTestEditor([note]);
 

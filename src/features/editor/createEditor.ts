@@ -1,8 +1,10 @@
 import type { DocumentItem, KnownItem } from '@inkhall/core/protocol/boardItems';
 import type { ItemEdit } from '@inkhall/core/protocol/ops';
+import { getAttachedItemIds, isArrowItem } from '@inkhall/core/scene/arrows';
 import { createStore } from 'zustand';
 import { createEmitter } from '../../shared/utils/emitter';
 import { canWriteProject } from './canWriteProject';
+import { revealOffscreenChange } from './commands/revealItems';
 import { buildDetachEdits } from './connectors/connectors';
 import { UndoHistory } from './history/UndoHistory';
 import { isLockedItem, isSupportedItem } from './items/itemQueries';
@@ -53,11 +55,12 @@ class ProjectEditor implements Editor {
     this.history = new UndoHistory({
       session,
       getDependentEdits: edits => buildDetachEdits(edits, canvas.scene),
+      onRevert: items => revealOffscreenChange(canvas, items),
       onObsoleteStep: () => this.notices.emit('stepObsolete'),
     });
     this.unsubscribers = [
       canvas.pushPointerHandler(this.gestureRouter),
-      canvas.sceneChanges.subscribe(() => this.handleSceneChange()),
+      canvas.sceneChanges.subscribe(itemIds => this.handleSceneChange(new Set(itemIds))),
       canvas.state.subscribe(() => this.updateAccess()),
       session.state.subscribe(() => this.updateAccess()),
       preferences.store.subscribe(() => this.updateStylusMode()),
@@ -121,9 +124,12 @@ class ProjectEditor implements Editor {
     return itemIds.map(itemId => this.canvas.scene.getItem(itemId)).filter(isSupportedItem);
   }
 
-  private handleSceneChange(): void {
+  private handleSceneChange(changedIds: ReadonlySet<string>): void {
     const { selectedItems } = this.state.getState();
-    if (selectedItems.some(item => this.canvas.scene.getItem(item.id) !== item)) {
+    const isAffected = (item: KnownItem): boolean =>
+      changedIds.has(item.id) ||
+      (isArrowItem(item) && getAttachedItemIds(item).some(itemId => changedIds.has(itemId)));
+    if (selectedItems.some(isAffected)) {
       this.state.setState({
         selectedItems: this.getSupportedItems(selectedItems.map(item => item.id)),
       });

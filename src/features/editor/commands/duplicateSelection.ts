@@ -14,7 +14,7 @@ import { getGroupBounds, includeFrameContents } from '../items/itemQueries';
 import { translatePoint } from '../transforms/boxTransforms';
 import type { Editor } from '../types';
 import { addItems } from './addItems';
-import { revealSelection } from './revealSelection';
+import { revealSelection } from './revealItems';
 
 /** In screen points. */
 const DUPLICATE_OFFSET = 20;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { useAndroidBack } from '../../../shared/hooks/useAndroidBack';
+import { closeTopLayer } from '../commands/closeTopLayer';
 import { useDisplayedDraft } from '../hooks/useDisplayedDraft';
-import { useEditorBackHandler } from '../hooks/useEditorBackHandler';
 import { useEditorNotices } from '../hooks/useEditorNotices';
 import { useSettledViewport } from '../hooks/useSettledViewport';
 import { getOutline } from '../selection/selectionGeometry';
@@ -29,7 +30,7 @@ function DraftLayer({ editor, draft }: { editor: Editor; draft: TextDraft }): Re
 export function EditorOverlay({ editor }: { editor: Editor }): ReactElement {
   const draft = useDisplayedDraft(editor);
   useEditorNotices(editor);
-  useEditorBackHandler(editor);
+  useAndroidBack(() => closeTopLayer(editor));
   return (
     <>
       <GestureLayer editor={editor} />

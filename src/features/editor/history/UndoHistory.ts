@@ -1,3 +1,4 @@
+import type { CanvasItem } from '@inkhall/core/protocol/items';
 import type { ItemEdit } from '@inkhall/core/protocol/ops';
 import { createStore } from 'zustand';
 import type { ProjectSession } from '../../sync/types';
@@ -16,6 +17,8 @@ interface UndoHistoryOptions {
   session: Pick<ProjectSession, 'getItem' | 'submitEdits'>;
   /** Returns the edits to other items that must be in the same step as `edits`. */
   getDependentEdits: (edits: ItemEdit[]) => ItemEdit[];
+  /** Receives the items that an undo or a redo has changed or deleted. */
+  onRevert: (items: CanvasItem[]) => void;
   /** Called for a step that other people's edits have left without effect. */
   onObsoleteStep: () => void;
 }
@@ -65,6 +68,7 @@ export class UndoHistory {
     const inverseStep = this.submitStep(edits, true);
     if (inverseStep !== null) {
       this.state.setState({ [source]: remainingSteps, [target]: [...stacks[target], inverseStep] });
+      this.options.onRevert(inverseStep.flatMap(({ before, after }) => after ?? before ?? []));
     }
   }
 

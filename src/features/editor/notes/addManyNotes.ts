@@ -2,7 +2,7 @@ import { getBoundsSize } from '@inkhall/core/geometry/bounds';
 import { getBoxBounds } from '@inkhall/core/geometry/boxes';
 import { DEFAULT_NOTE_SIZE } from '@inkhall/core/scene/itemDefaults';
 import { addItems } from '../commands/addItems';
-import { revealSelection } from '../commands/revealSelection';
+import { revealSelection } from '../commands/revealItems';
 import { findVacantBounds } from '../items/findVacantBounds';
 import { getGroupBounds } from '../items/itemQueries';
 import { buildNoteItem, getCreationScale } from '../items/newItems';

@@ -3,7 +3,7 @@ import type { NoteItem } from '@inkhall/core/protocol/boardItems';
 import { DEFAULT_NOTE_COLOR } from '@inkhall/core/scene/itemDefaults';
 import { sortInReadingOrder } from '@inkhall/core/scene/readingOrder';
 import { sum, uniq } from 'es-toolkit';
-import { revealSelection } from '../commands/revealSelection';
+import { revealSelection } from '../commands/revealItems';
 import { getEditableSelection } from '../commands/selectionCommands';
 import { buildUpdateEdits } from '../items/itemEdits';
 import { getGroupBounds } from '../items/itemQueries';

@@ -1,5 +1,8 @@
 const LINE_BREAK_PATTERN = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
-const ZERO_WIDTH_SPACE_PATTERN = /[\u200B\uFEFF]/g;
+const INVISIBLE_CHARACTER_PATTERN = /(?![\t\n])[\p{Cc}\u200B\uFEFF]/gu;
+const NO_BREAK_SPACE = '\u00A0';
+/** A Markdown code fence or horizontal rule. */
+const MARKUP_LINE_PATTERN = /^(?:```\w*|[-*_=]{3,}) *$/gm;
 
 /** A spreadsheet quotes a cell that holds a line break or a quote, and doubles the quotes inside it. */
 const CELL_PATTERN = /(?:"([^"]*(?:""[^"]*)*)"|([^\t\n]*))(\t|\n|$)/g;
@@ -10,6 +13,14 @@ const CHECKBOX_PATTERN = /^\[[ xX]?\](?:\s+|$)/;
 const NUMBER_PATTERN =
   /^(?:\d{1,3}[.)](?:\s+|$|(?=[^\d\s]))|\d{1,3}[、．）]\s*|[(（]\d{1,3}[)）]\s*)/;
 const LETTER_PATTERN = /^(?:\(?(?:[a-zA-Z]|[ivx]{2,4})\)\s+|(?:[a-z]|[ivx]{2,4})\.\s+(?!\w\.))/;
+
+function normalizeText(text: string): string {
+  return text
+    .replace(LINE_BREAK_PATTERN, '\n')
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
+    .replaceAll(NO_BREAK_SPACE, ' ')
+    .replace(MARKUP_LINE_PATTERN, '');
+}
 
 /** Splits `text` into rows, each with its cells unquoted and separated by tabs. */
 function splitRows(text: string): string[] {
@@ -50,7 +61,6 @@ function joinCells(row: string): string {
 
 /** Returns one note text for each line of a typed or pasted list, without bullets or numbering. */
 export function parseNoteList(listText: string): string[] {
-  const text = listText.replace(LINE_BREAK_PATTERN, '\n').replace(ZERO_WIDTH_SPACE_PATTERN, '');
-  const rows = splitRows(text).map(removeBullet).filter(Boolean);
+  const rows = splitRows(normalizeText(listText)).map(removeBullet).filter(Boolean);
   return removeNumbering(rows).map(joinCells).filter(Boolean);
 }

@@ -75,6 +75,7 @@ export class TextEditing {
       return false;
     }
     editor.session.localState.setValue(DRAFT_STORAGE_KEY, null);
+    editor.selectItems([draft.item.id]);
     return true;
   }
 

@@ -12,8 +12,9 @@ import { getDraftPatch, type TextDraft } from './textDraft';
 
 /** In screen points. */
 const EDITING_MARGIN = 16;
-const PREFERRED_FONT_SIZE = 17;
-const MIN_SHRUNKEN_FONT_SIZE = 12;
+const MIN_EDITING_HEIGHT = 32;
+const PREFERRED_NOTE_FONT_SIZE = 17;
+const MIN_FONT_SIZE = 12;
 
 /** The input of a frame title scrolls beyond this width, so that it fits the screen at a readable size. */
 const MAX_TITLE_WIDTH_EM = 18;
@@ -57,7 +58,7 @@ export function layoutDraft(draft: TextDraft): DraftLayout {
 
 /** Returns the height in points that an edited item may take above the keyboard bar. */
 export function getEditingHeight(canvasHeight: number, controlsHeight: number): number {
-  return Math.max(canvasHeight - controlsHeight - 2 * EDITING_MARGIN, PREFERRED_FONT_SIZE);
+  return Math.max(canvasHeight - controlsHeight - 2 * EDITING_MARGIN, MIN_EDITING_HEIGHT);
 }
 
 function getFocusBounds({ item, inputArea }: DraftLayout): Bounds {
@@ -90,8 +91,8 @@ export function getEditingCamera(
   const availableHeight = getEditingHeight(size.height, controlsHeight);
   const readableZoom = Math.max(
     camera.zoom,
-    PREFERRED_FONT_SIZE / layout.inputArea.maxFontSize,
-    MIN_SHRUNKEN_FONT_SIZE / layout.textLayout.fontSize,
+    layout.item.type === 'note' ? PREFERRED_NOTE_FONT_SIZE / layout.inputArea.maxFontSize : 0,
+    MIN_FONT_SIZE / layout.textLayout.fontSize,
   );
   // A tall text item keeps a readable size and scrolls inside its input.
   const heightZoom = layout.item.type === 'text' ? Infinity : availableHeight / height;

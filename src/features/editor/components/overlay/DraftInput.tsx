@@ -31,6 +31,9 @@ export function DraftInput({ editor, draft }: DraftInputProps): ReactElement {
       getEditingCamera(layout, { camera: editor.canvas.getCamera(), size }, controlsHeight).zoom,
   );
 
+  // The caret starts after the existing text. Once the input has focus, it owns the selection.
+  const [initialCaretIndex, setInitialCaretIndex] = useState<number | null>(draft.text.length);
+
   const origin = fromBoxPoint(inputArea, item);
   const rotate = `${item.rotation}rad`;
   const cameraStyle = useAnimatedStyle(() => {
@@ -69,9 +72,11 @@ export function DraftInput({ editor, draft }: DraftInputProps): ReactElement {
         placeholder={isTitle ? t('text.labels.frame') : undefined}
         placeholderTextColor={colors.controlOutline}
         returnKeyType={isTitle ? 'done' : 'default'}
+        selection={initialCaretIndex === null ? undefined : { start: initialCaretIndex }}
         textBreakStrategy="simple"
         value={draft.text}
         onChangeText={text => editor.textEditing.setDraftText(item.id, text)}
+        onFocus={() => setInitialCaretIndex(null)}
         onSubmitEditing={isTitle ? () => editor.textEditing.commitDraft() : undefined}
         style={[styles.input, fontStyle]}
       />

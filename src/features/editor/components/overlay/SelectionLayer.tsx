@@ -26,7 +26,7 @@ export function SelectionLayer({ editor }: { editor: Editor }): ReactElement | n
   return (
     <>
       <ScreenLayer canvas={canvas} viewport={viewport}>
-        <Outline box={outline} />
+        {handles[0]?.kind !== 'arrowEnd' && <Outline box={outline} />}
         {!isCameraMoving &&
           handles.map((handle, index) => (
             <SelectionHandle key={index} handle={handle} rotation={outline.rotation} />
