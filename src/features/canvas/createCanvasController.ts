@@ -1,9 +1,9 @@
 import { MAX_ZOOM } from '@inkhall/core/geometry/camera';
 import type { Insets } from '@inkhall/core/geometry/types';
 import { Scene } from '@inkhall/core/scene/Scene';
-import { createStore } from 'zustand';
+import { createStore, type StoreApi } from 'zustand';
 import { createEmitter } from '../../shared/utils/emitter';
-import type { ItemChange, ProjectSession } from '../sync/types';
+import type { ItemChange, ProjectSession, ProjectSessionState } from '../sync/types';
 import { CAMERA_ANIMATION_MS, CameraController } from './camera/CameraController';
 import { loadCamera, saveCamera } from './camera/cameraPersistence';
 import { getContentCamera, HOME_CAMERA } from './camera/contentFit';
@@ -25,7 +25,9 @@ const INITIAL_STATE: CanvasState = {
 const DEFAULT_CONTROL_INSETS = { bottom: 130 };
 
 interface CanvasDependencies {
-  session: Pick<ProjectSession, 'state' | 'localState' | 'getItems' | 'itemChanges'>;
+  session: Pick<ProjectSession, 'localState' | 'getItems' | 'itemChanges'> & {
+    state: Pick<StoreApi<Pick<ProjectSessionState, 'loadStatus'>>, 'getState' | 'subscribe'>;
+  };
 }
 
 export function createCanvasController({ session }: CanvasDependencies): CanvasController {

@@ -19,7 +19,7 @@ const SCALE_TOLERANCE = 1e-4;
 
 export function getRenderArea(
   camera: Camera,
-  { size, isCameraMoving }: CanvasState,
+  { size, isCameraMoving }: Pick<CanvasState, 'size' | 'isCameraMoving'>,
   previousZoom: number,
 ): RenderArea {
   const scale = camera.zoom / previousZoom;
