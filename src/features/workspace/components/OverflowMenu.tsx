@@ -26,7 +26,7 @@ export function OverflowMenu({
   const { project, hasAccess } = useStore(session.state);
   const canEdit = useStore(editor.state, state => state.canEdit);
   const canShare = hasAccess && account.hasFeature('members');
-  const canRename = hasAccess && project.role === 'owner';
+  const isOwner = hasAccess && project.role === 'owner';
 
   const actions = compact<SheetAction | false>([
     { icon: 'fit-screen', label: t('menu.fitContent'), onPress: () => canvas.fitContent() },
@@ -41,8 +41,12 @@ export function OverflowMenu({
       label: t('export.title'),
       onPress: () => onOpenSheet('export'),
     },
-    canShare && { icon: 'person-add', label: t('menu.share'), onPress: () => onOpenSheet('share') },
-    canRename && { icon: 'edit', label: t('menu.rename'), onPress: () => onOpenSheet('rename') },
+    canShare && {
+      icon: 'person-add',
+      label: t(isOwner ? 'menu.share' : 'menu.members'),
+      onPress: () => onOpenSheet('share'),
+    },
+    isOwner && { icon: 'edit', label: t('menu.rename'), onPress: () => onOpenSheet('rename') },
   ]);
 
   return (
