@@ -1,4 +1,0 @@
-/** Hermes provides TextEncoder, but React Native's type definitions omit it. */
-declare class TextEncoder {
-  encode(text: string): Uint8Array<ArrayBuffer>;
-}
