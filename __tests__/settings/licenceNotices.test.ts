@@ -4,7 +4,7 @@ import notices from '../../src/features/settings/licences/notices.generated.json
 
 const noticeNames = notices.map(notice => notice.name);
 
-test('every dependency has a notice, which `npm run licences` generates', () => {
+test('every dependency has a notice, which `npm run generate` writes', () => {
   const dependencyNames = Object.keys({ ...appPackage.dependencies, ...corePackage.dependencies });
 
   const missingNames = dependencyNames.filter(

@@ -10,6 +10,7 @@ const OUTPUT_PATH = 'src/features/settings/licences/notices.generated.json';
 const APACHE_LICENCE_PATH = 'node_modules/typescript/LICENSE.txt';
 const MAX_QUERY_OUTPUT_BYTES = 64 * 1024 * 1024;
 const LICENCE_FILE_PATTERN = /^(licen[cs]e|copying|notice)/i;
+const MARKDOWN_HEADING_MARK_PATTERN = /^#+ |^[-=]{3,}\s*$/gm;
 
 /** Dependencies of the app's libraries that run only during a build or only in Node. */
 const UNSHIPPED_PACKAGE_PATTERNS = [
@@ -71,7 +72,7 @@ function findShippedPackages(packages: InstalledPackage[]): InstalledPackage[] {
 /** Reads a licence file and joins its hard-wrapped lines, so that a phone wraps each paragraph itself. */
 function readLicenceFile(relativePath: string): string {
   return readFileSync(path.join(ROOT_DIRECTORY, relativePath), 'utf8')
-    .replace(/^[-=]{3,}\s*$/gm, '')
+    .replace(MARKDOWN_HEADING_MARK_PATTERN, '')
     .trim()
     .split(/\s*\n\s*\n\s*/)
     .map(paragraph => paragraph.replace(/\s+/g, ' '))

@@ -33,7 +33,7 @@ function MemberRow({
   member: ProjectMember;
   canManage: boolean;
 }): ReactElement {
-  const { t } = useTranslation('projects');
+  const { t } = useTranslation(['projects', 'common']);
   const styles = useStyles();
   const isCurrentUser = useAccount().user.id === member.userId;
   const { displayName, email, role } = member;
@@ -55,7 +55,7 @@ function MemberRow({
         <MemberRoleSelect member={{ ...member, role }} />
       ) : (
         <Text color="foregroundSubtle" style={styles.role}>
-          {t(`roles.${role}`)}
+          {t(`common:roles.${role}`)}
         </Text>
       )}
     </View>

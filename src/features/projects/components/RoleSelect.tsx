@@ -30,12 +30,12 @@ export function RoleSelect({
   onChange,
   extraActions = [],
 }: RoleSelectProps): ReactElement {
-  const { t } = useTranslation('projects');
+  const { t } = useTranslation(['projects', 'common']);
   const styles = useStyles();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const roleActions = ROLE_OPTIONS.map(({ role, icon }) => ({
     icon,
-    label: t(`roles.${role}`),
+    label: t(`common:roles.${role}`),
     description: t(`roleDescriptions.${role}`),
     isChecked: role === value,
     onPress: () => onChange(role),
@@ -49,11 +49,11 @@ export function RoleSelect({
   return (
     <>
       <Touchable
-        aria-label={`${title}: ${t(`roles.${value}`)}`}
+        aria-label={`${title}: ${t(`common:roles.${value}`)}`}
         onPress={openSheet}
         style={styles.button}
       >
-        <Text weight="medium">{t(`roles.${value}`)}</Text>
+        <Text weight="medium">{t(`common:roles.${value}`)}</Text>
         <Icon name="keyboard-arrow-down" size={20} color="foregroundSubtle" />
       </Touchable>
       <ActionSheet

@@ -1,9 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useIsMutating, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useStore } from 'zustand';
 import { useAccount } from '../../../shared/api/account';
-import { useDeviceStateStore } from '../../../shared/platform/deviceState';
+import { useHasNetwork } from '../../../shared/platform/deviceState';
 import { useSyncEngine } from '../../sync/SyncEngineContext';
 import type { ProjectListEntry } from '../../sync/types';
 import { fetchProjects } from '../api/projectsApi';
@@ -29,7 +28,7 @@ export function useProjectList(): ProjectListResult {
   const { accountKey, httpClient } = useAccount();
   const syncEngine = useSyncEngine();
   const { entries, hasFetchedList } = useProjectListState();
-  const { hasNetwork, isForeground } = useStore(useDeviceStateStore());
+  const hasNetwork = useHasNetwork();
   const isFocused = useIsFocused();
   const isMutating = useIsMutating({ mutationKey: PROJECT_LIST_KEY }) > 0;
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -46,7 +45,7 @@ export function useProjectList(): ProjectListResult {
     initialData: null,
     staleTime: 0,
     retry: false,
-    enabled: isFocused && isForeground && hasNetwork && !isMutating,
+    enabled: isFocused && hasNetwork && !isMutating,
     refetchInterval: ({ state }) => (state.error ? RETRY_INTERVAL_MS : POLL_INTERVAL_MS),
   });
 

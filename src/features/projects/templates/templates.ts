@@ -19,6 +19,7 @@ export type TemplateName = (typeof TEMPLATE_NAMES)[number];
 const NOTE_SIZE = { w: DEFAULT_NOTE_SIZE, h: DEFAULT_NOTE_SIZE };
 const GAP = 12;
 const CARD_WIDTH = 2 * DEFAULT_NOTE_SIZE + GAP;
+const CARD_HEIGHT = 140;
 const COLUMN_WIDTH = CARD_WIDTH + 2 * GAP;
 const COLUMN_HEIGHT = 840;
 const HEADING_HEIGHT = 30;
@@ -78,7 +79,7 @@ function buildKanban(t: TFunction<'projects'>): DraftItem[] {
       x: getColumnContentX(columnIndex),
       y: FIRST_ROW_Y,
       w: CARD_WIDTH,
-      h: DEFAULT_NOTE_SIZE,
+      h: CARD_HEIGHT,
     };
     return [...buildColumn(title, heading, columnIndex), buildNote(prompt, color, cardBox)];
   });
@@ -86,7 +87,7 @@ function buildKanban(t: TFunction<'projects'>): DraftItem[] {
 
 function buildBrainstorm(t: TFunction<'projects'>): DraftItem[] {
   const texts = t('templates.brainstorm', { returnObjects: true });
-  const topic = buildEllipse(texts.topic, INK_COLORS.purple, { x: 185, y: 164, w: 150, h: 92 });
+  const topic = buildEllipse(texts.topic, INK_COLORS.purple, { x: 196, y: 168, w: 128, h: 84 });
   const notes = BRAINSTORM_PROMPTS.map(({ key, color, ...position }) =>
     buildNote(texts.prompts[key], color, { ...NOTE_SIZE, ...position }),
   );
