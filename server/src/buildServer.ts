@@ -8,7 +8,6 @@ import type { ServerContext } from './context';
 import { registerDataRoutes } from './dataRoutes';
 import { ignoreContentTypeWithoutBody } from './http/emptyBody';
 import { handleError, handleUnknownRoute } from './http/errorHandler';
-import { HttpError } from './http/HttpError';
 import { createLoggingOptions, type LogSettings } from './http/logging';
 import { DATA_PATH, removeBasePath } from './http/paths';
 import { schedulePeriodicTask } from './http/periodicTask';
@@ -62,11 +61,7 @@ export async function buildServer(context: ServerContext, options: HttpOptions):
   const app = createApp(context, options);
   await registerRealtimeRoute(app, context);
   options.extendApp?.(app);
-  await app.register(rateLimit, {
-    global: false,
-    errorResponseBuilder: (_request, { max, ttl }) =>
-      new HttpError('rate_limited', `Request count exceeds the rate limit ${max}`, ttl),
-  });
+  await app.register(rateLimit, { global: false });
 
   registerStatusRoutes(app, context);
   registerAuthRoutes(app, context);

@@ -13,6 +13,9 @@ import { registerMemberRoutes } from './projects/memberRoutes';
 import { registerProjectRoutes } from './projects/projectRoutes';
 import { registerFileRoutes } from './rendering/fileRoutes';
 
+/** On stroke points, the default level 6 takes twice as long to save 2% of the bytes. */
+const GZIP_LEVEL = 5;
+
 /** Refuses a client whose revisions date from before a restore. */
 function requireCurrentEpoch(scope: App, dataEpoch: DataEpoch): void {
   scope.addHook('onRequest', async request => {
@@ -27,7 +30,11 @@ function requireCurrentEpoch(scope: App, dataEpoch: DataEpoch): void {
 export async function registerDataRoutes(scope: App, context: ServerContext): Promise<void> {
   requireAuthentication(scope, context.store);
   requireCurrentEpoch(scope, context.dataEpoch);
-  await scope.register(compress, { global: false, encodings: ['br', 'gzip'] });
+  await scope.register(compress, {
+    global: false,
+    encodings: ['br', 'gzip'],
+    zlibOptions: { level: GZIP_LEVEL },
+  });
   await scope.register(multipart);
 
   registerProjectRoutes(scope, context);

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { CLOSE_CODE_ACCESS_LOST, CLOSE_CODE_SESSION_ENDED } from '@inkhall/core/protocol/realtime';
 import { revalidateSockets } from '@inkhall/server/auth/revalidateSockets';
 import { fetchAllItems } from '../../../dev/server/apiClient';
+import { runAdminCommand } from '../../../dev/server/runAdminCommand';
 import { TEST_ACCOUNTS, TEST_PASSWORD } from '../../../dev/server/testAccounts';
 import { buildNote } from '../../support/factories';
 import { buildForm } from '../support/forms';
-import { runAdminCommand } from '../support/runAdminCommand';
 import { startTestServer, type TestServer } from '../support/testServer';
 
 const { owner, editor } = TEST_ACCOUNTS;

@@ -10,9 +10,9 @@ import {
   runAdminProcess,
   startServerProcess,
 } from '../../../dev/server/productionProcess';
+import { runAdminCommand } from '../../../dev/server/runAdminCommand';
 import { createTemporaryDatabase } from '../../../dev/server/temporaryDatabase';
 import { waitUntil } from '../../support/waitUntil';
-import { runAdminCommand } from '../support/runAdminCommand';
 
 let database;
 let deployment;

@@ -29,8 +29,9 @@ export function registerFaultRoutes(app: App, faults: Faults): void {
     `${FAULTS_PATH}/:action`,
     { schema: { params: actionParamsSchema } },
     async (request, reply) => {
+      // The response goes first, because `rotateKey` closes this connection.
+      await reply.code(202).send();
       await faults[request.params.action]();
-      return reply.code(204).send();
     },
   );
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { RateLimitOptions } from '@fastify/rate-limit';
 import { feedbackTextSchema, type Feedback } from '@inkhall/core/protocol/feedback';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
@@ -24,10 +25,12 @@ const formSchema = z.object({
     .optional(),
 });
 
-const rateLimit = {
+const rateLimit: RateLimitOptions = {
   max: MAX_FEEDBACK_PER_HOUR,
   timeWindow: '1 hour',
-  keyGenerator: (request: FastifyRequest) => getCaller(request).user.id,
+  keyGenerator: request => getCaller(request).user.id,
+  errorResponseBuilder: (_request, { max, ttl }) =>
+    new HttpError('rate_limited', `user exceeds MAX_FEEDBACK_PER_HOUR ${max}`, ttl),
 };
 
 /** Sets `request.body` to the multipart form, with a file as its text, so that the route schema validates it. */
