@@ -23,7 +23,11 @@ function waitForTransitions(page: Page): Promise<void> {
 function setFontScale(page: Page, fontScale: number): Promise<void> {
   return page.evaluate(scale => {
     for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"]')) {
-      if (!element.parentElement?.closest('[data-testid="canvas"], [aria-hidden="true"]')) {
+      if (
+        !element.parentElement?.closest(
+          '[data-testid="canvas"], [data-testid="canvas"] ~ *, [aria-hidden="true"]',
+        )
+      ) {
         element.style.zoom = String(scale);
       }
     }

@@ -45,7 +45,7 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = makeStyles(({ colors, radii, spacing }) => ({
-  group: { flexDirection: 'row', padding: 3 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', padding: 3 },
   segment: {
     flexGrow: 1,
     flexShrink: 1,
