@@ -1,5 +1,4 @@
 import type { User } from '@inkhall/core/protocol/accounts';
-import { isMatch } from 'es-toolkit/compat';
 import { createStore } from 'zustand';
 import type { StandInServer } from '../../dev/server/startStandInServer';
 import { TEST_PASSWORD } from '../../dev/server/testAccounts';
@@ -10,27 +9,11 @@ import {
 } from '../../src/features/connection/service/ConnectionService';
 import { startSyncEngine } from '../../src/features/sync/engine/startSyncEngine';
 import { removeAccountData } from '../../src/features/sync/storage/accountData';
-import type {
-  ProjectSession,
-  ProjectSessionState,
-  SyncEngine,
-} from '../../src/features/sync/types';
+import type { ProjectSession, SyncEngine } from '../../src/features/sync/types';
 import { openLocalDatabase, type LocalDatabase } from '../../src/shared/database/LocalDatabase';
 import { createLogger } from '../../src/shared/logging/logger';
 import type { PlatformServices } from '../../src/shared/platform/types';
-import { waitUntil } from '../support/waitUntil';
-
-/** Resolves when the session's state has all of `expectedValues`. */
-export function waitForState(
-  session: ProjectSession,
-  expectedValues: Partial<ProjectSessionState>,
-): Promise<void> {
-  return waitUntil(() => isMatch(session.state.getState(), expectedValues));
-}
-
-export function waitUntilSynced(session: ProjectSession): Promise<void> {
-  return waitForState(session, { syncStatus: 'synced' });
-}
+import { waitForState } from './waitForState';
 
 /** The app's connection, auth and sync services on one platform, without its screens. */
 export class TestPhone {

@@ -9,7 +9,7 @@ import {
   recordSyncStatuses,
   server,
 } from './syncFixture';
-import { waitForState } from './TestPhone';
+import { waitForState } from './waitForState';
 
 const note = buildNote();
 

@@ -13,7 +13,7 @@ import {
   recordSyncStatuses,
   server,
 } from './syncFixture';
-import { waitForState, waitUntilSynced } from './TestPhone';
+import { waitForState, waitUntilSynced } from './waitForState';
 
 test.each([
   [1, 250, 500],

@@ -6,7 +6,7 @@ import { buildCreateEdit, buildNote } from '../support/factories';
 import { waitUntil } from '../support/waitUntil';
 import { buildDeleteEdit } from './editFactories';
 import { openSyncedProject, readServerItems, startPhone } from './syncFixture';
-import { waitForState } from './TestPhone';
+import { waitForState } from './waitForState';
 
 async function closeSyncedProject() {
   const project = await openSyncedProject();

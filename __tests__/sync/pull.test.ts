@@ -13,7 +13,7 @@ import {
   server,
   startPhone,
 } from './syncFixture';
-import { waitForState, waitUntilSynced } from './TestPhone';
+import { waitForState, waitUntilSynced } from './waitForState';
 
 test('brings a stale cache up to date without sending an op', async () => {
   const { phone, session, remote, note } = await openSyncedProject();

@@ -4,7 +4,7 @@ import { buildCreateEdit, buildNote, buildShape } from '../support/factories';
 import { waitUntil } from '../support/waitUntil';
 import { buildTextEdit, buildUpdateEdit } from './editFactories';
 import { openSyncedProject, readServerItems, server } from './syncFixture';
-import { waitForState, waitUntilSynced } from './TestPhone';
+import { waitForState, waitUntilSynced } from './waitForState';
 
 const sharedNote = buildNote({ content: { text: 'Shared' } });
 const ownNote = buildNote({ content: { text: 'Own' } });
@@ -146,6 +146,16 @@ test('marks only the op that a batch response rejects', async () => {
   await waitForState(session, { pendingOpCount: 1, rejectedOpCount: 1 });
 
   expect(await remote.readItems()).toMatchObject([{ id: sharedNote.id }, { id: ownNote.id }]);
+});
+
+test('counts the later ops of a rejected create among those that Discard removes', async () => {
+  const { session } = await openSyncedProject([]);
+  const invalidNote = buildNote({ z: 0.5 });
+
+  session.submitEdits([buildCreateEdit(invalidNote), buildTextEdit(invalidNote, 'Typed')]);
+  await waitForState(session, { rejectedOpCount: 1 });
+
+  expect(session.countLocalWork('rejectedOps')).toBe(2);
 });
 
 test('halves a batch after a 413', async () => {

@@ -9,7 +9,7 @@ import {
   readServerItems,
   server,
 } from './syncFixture';
-import { waitForState, waitUntilSynced } from './TestPhone';
+import { waitForState, waitUntilSynced } from './waitForState';
 
 const oldNote = buildNote({ content: { text: 'In the backup' } });
 const newNote = buildNote({ content: { text: 'After the backup' } });

@@ -10,7 +10,7 @@ import {
   server,
   startPhone,
 } from './syncFixture';
-import { waitForState } from './TestPhone';
+import { waitForState } from './waitForState';
 
 const isConnected = session => session.state.getState().isRealtimeConnected;
 

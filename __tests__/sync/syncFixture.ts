@@ -10,7 +10,8 @@ import { buildNote } from '../support/factories';
 import { createNodePlatform } from '../support/nodePlatform';
 import { waitUntil } from '../support/waitUntil';
 import { TestDisk } from './TestDisk';
-import { TestPhone, waitForState } from './TestPhone';
+import { TestPhone } from './TestPhone';
+import { waitForState } from './waitForState';
 
 // Importing this module gives a test file one stand-in server and a fake clock. The phone is
 // signed in as the editor, and "remote" edits are the owner's.

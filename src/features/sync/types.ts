@@ -149,6 +149,8 @@ export interface ProjectSession {
   sendMessage(message: ClientMessage): void;
   /** Retries the load, the socket and failed ops at once. */
   retrySync(): void;
+  /** Returns the number of ops or items that discarding `work` would remove. */
+  countLocalWork(work: LocalWork): number;
   /** Copies `work` to a new project and then discards it here. Rejects with ApiError. */
   saveAsNewProject(work: LocalWork, newProjectId: string, name: string): Promise<Project>;
   discardLocalWork(work: LocalWork): void;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRootNavigation } from '../../../shared/navigation/routes';
 import { ConfirmDialog } from '../../../shared/ui/ConfirmDialog';
 import type { LocalWorkDialogState } from '../hooks/useLocalWorkDialog';
 import { useSaveAsNewProject } from '../hooks/useSaveAsNewProject';
@@ -14,8 +15,15 @@ interface LocalWorkDialogProps {
 export function LocalWorkDialog({ session, dialog }: LocalWorkDialogProps): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
   const { action, work, count, closeDialog } = dialog;
+  const navigation = useRootNavigation();
   const saveMutation = useSaveAsNewProject(session);
   const subject = work === 'recoveredItems' ? 'items' : 'edits';
+
+  function handleSave(): void {
+    saveMutation.mutate(work, {
+      onSuccess: newProject => navigation.navigate('Workspace', { projectId: newProject.id }),
+    });
+  }
 
   function handleSaveCancel(): void {
     if (!saveMutation.isPending) {
@@ -38,7 +46,7 @@ export function LocalWorkDialog({ session, dialog }: LocalWorkDialogProps): Reac
         confirmLabel={t('common:save')}
         isLoading={saveMutation.isPending}
         errorMessage={saveMutation.isError ? t('save.failed') : null}
-        onConfirm={() => saveMutation.mutate(work, { onSuccess: closeDialog })}
+        onConfirm={handleSave}
         onCancel={handleSaveCancel}
       />
       <ConfirmDialog

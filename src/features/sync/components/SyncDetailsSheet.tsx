@@ -81,7 +81,7 @@ function SyncActions({ session }: { session: ProjectSession }): ReactElement {
   const styles = useStyles();
   const state = useStore(session.state);
   const dialog = useLocalWorkDialog(session);
-  const canRetry = state.syncStatus === 'failed' || state.syncBlocker === 'unreachable';
+  const canRetry = ![null, 'noNetwork', 'rateLimited'].includes(state.syncBlocker);
   const canSave = hasUnsendableOps(state);
 
   return (

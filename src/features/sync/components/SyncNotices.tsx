@@ -17,6 +17,7 @@ export function SyncNotices({ session }: { session: ProjectSession }): ReactElem
   const unsendableOpCount = useStore(session.state, state =>
     hasUnsendableOps(state) ? state.pendingOpCount : 0,
   );
+  const rejectedOpCount = useStore(session.state, state => state.rejectedOpCount);
   const recoveredItemCount = useStore(session.state, state => state.recoveredItemCount);
   const lostText = useStore(session.state, state => state.lostTexts[0]);
   const isRealtimeUnavailable = useStore(session.state, state => state.isRealtimeUnavailable);
@@ -47,6 +48,20 @@ export function SyncNotices({ session }: { session: ProjectSession }): ReactElem
       )}
       {!hasAccess && unsendableOpCount === 0 && (
         <Banner tone="error" icon="lock" message={t('blocker.accessLost')} />
+      )}
+      {rejectedOpCount > 0 && (
+        <Banner
+          tone="error"
+          icon="sync-problem"
+          message={t('blocker.opRejected', { count: rejectedOpCount })}
+          actions={[
+            { label: t('common:retry'), onPress: () => session.retrySync() },
+            {
+              label: t('common:discard'),
+              onPress: () => dialog.openDialog('discard', 'rejectedOps'),
+            },
+          ]}
+        />
       )}
       {recoveredItemCount > 0 && (
         <Banner

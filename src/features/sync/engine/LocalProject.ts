@@ -82,6 +82,12 @@ export class LocalProject implements ProjectLocalState {
     }
   }
 
+  countLocalWork(work: LocalWork): number {
+    return work === 'recoveredItems'
+      ? this.replica.record.getState().recoveredItemCount
+      : this.getOps(work).length;
+  }
+
   async readLocalWork(work: LocalWork): Promise<LocalWorkSnapshot> {
     return work === 'recoveredItems'
       ? this.readRecoveredWork()
@@ -90,7 +96,7 @@ export class LocalProject implements ProjectLocalState {
 
   discardLocalWork(work: LocalWork): void {
     if (work === 'recoveredItems') {
-      this.discardRecoveredItems(this.replica.record.getState().recoveredItemCount);
+      this.discardRecoveredItems(this.countLocalWork(work));
     } else {
       this.discardOps(this.getOps(work));
     }
@@ -101,9 +107,14 @@ export class LocalProject implements ProjectLocalState {
     this.sender.stop();
   }
 
+  /** A rejected create takes the later ops of its item with it. */
   private getOps(work: Exclude<LocalWork, 'recoveredItems'>): QueuedOp[] {
     const { queue } = this.replica;
-    return work === 'rejectedOps' ? queue.getRejectedOps() : queue.getAllOps();
+    return work === 'pendingOps'
+      ? queue.getAllOps()
+      : queue
+          .getRejectedOps()
+          .flatMap(op => (op.kind === 'create' ? queue.getItemOps(op.itemId) : op));
   }
 
   /** Another user's item counts as this user's work only when a queued op types text into it. */

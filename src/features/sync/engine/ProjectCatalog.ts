@@ -71,6 +71,7 @@ export class ProjectCatalog {
       dataEpoch: this.services.account.getDataEpoch(),
       generation: 0,
       isReloading: false,
+      lastSentSequence: 0,
       pendingOpCount: 0,
       rejectedOpCount: 0,
       recoveredItemCount: 0,

@@ -1,12 +1,6 @@
 import { useState } from 'react';
 import type { LocalWork, ProjectSession } from '../types';
 
-const COUNT_KEY_BY_WORK = {
-  pendingOps: 'pendingOpCount',
-  rejectedOps: 'rejectedOpCount',
-  recoveredItems: 'recoveredItemCount',
-} as const;
-
 interface DialogContent {
   /** Null while no dialog is shown. */
   action: 'save' | 'discard' | null;
@@ -28,8 +22,7 @@ export function useLocalWorkDialog(session: ProjectSession): LocalWorkDialogStat
   });
   return {
     ...content,
-    openDialog: (action, work) =>
-      setContent({ action, work, count: session.state.getState()[COUNT_KEY_BY_WORK[work]] }),
+    openDialog: (action, work) => setContent({ action, work, count: session.countLocalWork(work) }),
     closeDialog: () => setContent(current => ({ ...current, action: null })),
   };
 }

@@ -3,20 +3,18 @@ import type { Project } from '@inkhall/core/protocol/projects';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRootNavigation } from '../../../shared/navigation/routes';
 import { useToasts } from '../../../shared/ui/toasts';
 import { generateId } from '../../../shared/utils/generateId';
 import type { LocalWork, ProjectSession } from '../types';
 
-/** Copies local work to a new project, and then offers to open it. */
+/** Copies local work to a new project. */
 export function useSaveAsNewProject(
   session: ProjectSession,
 ): UseMutationResult<Project, Error, LocalWork> {
   const { t } = useTranslation('sync');
   const toasts = useToasts();
-  const navigation = useRootNavigation();
   // A retry reuses the id, so a lost response does not leave an empty project behind.
-  const [newProjectId, setNewProjectId] = useState(generateId);
+  const [newProjectId] = useState(generateId);
 
   function getNewProjectName(): string {
     const { name } = session.state.getState().project;
@@ -26,17 +24,7 @@ export function useSaveAsNewProject(
 
   return useMutation({
     mutationFn: work => session.saveAsNewProject(work, newProjectId, getNewProjectName()),
-    networkMode: 'always',
-    onSuccess: ({ id, name }) => {
-      setNewProjectId(generateId());
-      toasts.showToast({
-        message: t('save.confirmation', { name }),
-        isSuccess: true,
-        action: {
-          label: t('save.open'),
-          onPress: () => navigation.navigate('Workspace', { projectId: id }),
-        },
-      });
-    },
+    onSuccess: ({ name }) =>
+      toasts.showToast({ message: t('save.confirmation', { name }), isSuccess: true }),
   });
 }

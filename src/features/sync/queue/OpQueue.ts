@@ -1,6 +1,9 @@
 import { MAX_BATCH_BYTES, countJsonBytes } from '@inkhall/core/protocol/limits';
 import type { RecordTable } from '../../../shared/database/RecordTable';
-import type { QueuedOp } from '../storage/records';
+import type { ProjectRecordStore, QueuedOp } from '../storage/records';
+
+/** A phone needs more than 50 ms to serialise a batch of MAX_BATCH_BYTES. */
+const TARGET_BATCH_BYTES = MAX_BATCH_BYTES / 2;
 
 /** The pending ops of one project, in order and indexed by item. Every change is written to disk. */
 export class OpQueue {
@@ -9,12 +12,17 @@ export class OpQueue {
   private readonly rejectedOpsById = new Map<string, QueuedOp>();
   private lastSequence = 0;
 
-  constructor(private readonly table: RecordTable<QueuedOp>) {}
+  constructor(
+    private readonly table: RecordTable<QueuedOp>,
+    private readonly projectRecord: ProjectRecordStore,
+  ) {}
 
   async loadOps(): Promise<void> {
     const ops = await this.table.readAllRecords();
     ops.sort((first, second) => first.sequence - second.sequence);
-    ops.forEach(op => this.indexOp(op));
+    const { lastSentSequence } = this.projectRecord.getState();
+    ops.forEach(op => this.indexOp({ ...op, attempts: op.sequence <= lastSentSequence ? 1 : 0 }));
+    this.lastSequence = Math.max(this.lastSequence, lastSentSequence);
   }
 
   countOps(): number {
@@ -60,12 +68,22 @@ export class OpQueue {
         continue;
       }
       byteCount += countJsonBytes(op);
-      if (batch.length === maxOpCount || (batch.length > 0 && byteCount > MAX_BATCH_BYTES)) {
+      if (batch.length === maxOpCount || (batch.length > 0 && byteCount > TARGET_BATCH_BYTES)) {
         break;
       }
       batch.push(op);
     }
     return batch;
+  }
+
+  /** Counts an attempt for each of `ops` and returns them. On disk only `lastSentSequence` changes, which saves rewriting them. */
+  markOpsSent(ops: QueuedOp[]): QueuedOp[] {
+    const sentOps = ops.map(op => ({ ...op, attempts: op.attempts + 1 }));
+    sentOps.forEach(op => this.indexOp(op));
+    this.projectRecord.setState(({ lastSentSequence }) => ({
+      lastSentSequence: Math.max(lastSentSequence, ...ops.map(op => op.sequence)),
+    }));
+    return sentOps;
   }
 
   /** Appends `op`, or replaces the op with the same id at its position. */

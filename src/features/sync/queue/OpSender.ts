@@ -65,7 +65,9 @@ export class OpSender {
     this.isSending = true;
     try {
       for (let ops = this.getNextBatch(); ops.length > 0; ops = this.getNextBatch()) {
-        await this.sendBatch(ops);
+        await this.sendBatch(this.replica.queue.markOpsSent(ops));
+        // Storing this result and preparing the next batch would together be one long task.
+        await this.services.database.tryCommitWrites();
       }
     } finally {
       this.isSending = false;
@@ -78,8 +80,7 @@ export class OpSender {
     if (isPaused || !deviceState.getState().hasNetwork) {
       return [];
     }
-    const ops = this.replica.queue.getNextBatch(account.hasFeature('opBatch') ? this.batchSize : 1);
-    return ops.map(op => ({ ...op, attempts: op.attempts + 1 }));
+    return this.replica.queue.getNextBatch(account.hasFeature('opBatch') ? this.batchSize : 1);
   }
 
   private async sendBatch(ops: QueuedOp[]): Promise<void> {
@@ -88,7 +89,6 @@ export class OpSender {
     const { project, dataEpoch, generation } = this.replica.record.getState();
     const request = { httpClient: account.httpClient, projectId: project.id, dataEpoch, signal };
 
-    ops.forEach(op => this.replica.queue.putOp(op));
     if (!(await database.tryCommitWrites())) {
       this.pauseQueue('storageFailure', STORAGE_RETRY_DELAY_MS);
       return;

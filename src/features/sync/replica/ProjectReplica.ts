@@ -29,7 +29,7 @@ export class ProjectReplica {
     readonly tables: ProjectTables,
     readonly user: User,
   ) {
-    this.queue = new OpQueue(tables.pendingOps);
+    this.queue = new OpQueue(tables.pendingOps, record);
     this.confirmedItems = new ConfirmedItems(tables.items, record);
   }
 

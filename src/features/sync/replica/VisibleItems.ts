@@ -1,12 +1,29 @@
-import { getItemFields, type CanvasItem } from '@inkhall/core/protocol/items';
-import { isEqual } from 'es-toolkit';
+import type { CanvasItem } from '@inkhall/core/protocol/items';
 import { createEmitter } from '../../../shared/utils/emitter';
 import type { ItemChange } from '../types';
 
+const DRAWN_FIELDS = [
+  'x',
+  'y',
+  'w',
+  'h',
+  'rotation',
+  'z',
+  'type',
+  'createdByName',
+  'style',
+  'content',
+] as const;
+
+/**
+ * Compares as JSON, which is several times faster than a deep comparison of stroke points.
+ * A different key order only causes a needless redraw.
+ */
 function hasSameAppearance(first: CanvasItem, second: CanvasItem): boolean {
-  return (
-    first.createdByName === second.createdByName &&
-    isEqual(getItemFields(first), getItemFields(second))
+  return DRAWN_FIELDS.every(
+    field =>
+      first[field] === second[field] ||
+      JSON.stringify(first[field]) === JSON.stringify(second[field]),
   );
 }
 

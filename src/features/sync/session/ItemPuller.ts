@@ -149,12 +149,13 @@ export class ItemPuller {
       return await fetchItemPage(request, { since: syncCursor, limit });
     } catch (error) {
       const status = getErrorStatus(error);
-      const isNotFound = status === HttpStatusCode.NotFound;
+      const isAccessDenied =
+        status === HttpStatusCode.NotFound || status === HttpStatusCode.Forbidden;
       // A restore also causes a 404, for a project that is newer than the backup.
-      if (isNotFound || status === HttpStatusCode.PreconditionFailed) {
+      if (isAccessDenied || status === HttpStatusCode.PreconditionFailed) {
         await this.verifyDataEpoch();
       }
-      if (isNotFound || !this.isCurrent(generation)) {
+      if (isAccessDenied || !this.isCurrent(generation)) {
         return null;
       }
       throw error;

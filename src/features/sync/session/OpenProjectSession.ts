@@ -109,6 +109,10 @@ export class OpenProjectSession implements ProjectSession {
     sender.resumeQueue();
   }
 
+  countLocalWork(work: LocalWork): number {
+    return this.project.countLocalWork(work);
+  }
+
   async saveAsNewProject(work: LocalWork, newProjectId: string, name: string): Promise<Project> {
     const snapshot = await this.project.readLocalWork(work);
     const newProject = await this.owner.createProject(

@@ -21,6 +21,8 @@ export interface ProjectRecord {
   generation: number;
   /** True from a restore until the pull from revision 0 is complete. */
   isReloading: boolean;
+  /** The ops up to this `sequence` may have reached the server. */
+  lastSentSequence: number;
   pendingOpCount: number;
   rejectedOpCount: number;
   recoveredItemCount: number;
