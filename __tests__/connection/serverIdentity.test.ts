@@ -162,6 +162,16 @@ test('blocks data requests after the server moves to another major version', asy
   await expect(account.httpClient.get('/projects')).rejects.toThrow('unsupportedVersion');
 });
 
+test('names the unsupported version when it blocks a sign-in', async () => {
+  const { auth, connection } = await startConnectedServices(server);
+  server.faults.addRule({ kind: 'overrideCapabilities', overrides: { apiVersion: '2.0' } });
+  await expect(connection.checkServer()).rejects.toThrow();
+
+  await expect(auth.signInWithPassword(OWNER_CREDENTIALS)).rejects.toMatchObject({
+    failure: 'unsupportedVersion',
+  });
+});
+
 test('blocks data requests when pinning cannot start at launch', async () => {
   const { platform } = await startSignedInServices(server);
   jest.spyOn(platform.transport, 'setPinnedKeys').mockRejectedValue(new Error('Not linked'));

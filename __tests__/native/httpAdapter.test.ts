@@ -1,14 +1,14 @@
 import { DeviceEventEmitter, NativeModules } from 'react-native';
 import { addSslPinningErrorListener } from 'react-native-ssl-public-key-pinning';
-import ReactNativeFormData from 'react-native/Libraries/Network/FormData';
-import ReactNativeXMLHttpRequest from 'react-native/Libraries/Network/XMLHttpRequest';
 
 jest.mock('react-native-ssl-public-key-pinning', () => ({ addSslPinningErrorListener: jest.fn() }));
 jest.mock('react-native-blob-util', () => require('./blobUtilStandIn').blobUtil);
 
 // axios runs on React Native's own classes, which it detects when it loads.
-globalThis.XMLHttpRequest = ReactNativeXMLHttpRequest;
-globalThis.FormData = ReactNativeFormData;
+globalThis.XMLHttpRequest = jest.requireActual(
+  'react-native/Libraries/Network/XMLHttpRequest',
+).default;
+globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
 const { createHttpClient } = require('../../src/features/connection/api/httpClient');
 const { createPinnedTransport } = require('../../src/native/transport/createPinnedTransport');
 

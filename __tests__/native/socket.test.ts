@@ -1,5 +1,4 @@
 import { DeviceEventEmitter, NativeModules } from 'react-native';
-import ReactNativeWebSocket from 'react-native/Libraries/WebSocket/WebSocket';
 import { openSocket } from '../../src/native/transport/openSocket';
 
 const { WebSocketModule } = NativeModules;
@@ -9,7 +8,7 @@ let connection;
 
 beforeEach(() => {
   jest.clearAllMocks();
-  globalThis.WebSocket = ReactNativeWebSocket;
+  globalThis.WebSocket = jest.requireActual('react-native/Libraries/WebSocket/WebSocket').default;
   listener = { onOpen: jest.fn(), onMessage: jest.fn(), onClose: jest.fn() };
   connection = openSocket('wss://boards.example.com/realtime', listener);
 });

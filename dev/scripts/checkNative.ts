@@ -1,5 +1,5 @@
 // Runs the steps of a phone build that need neither Xcode nor the Android SDK.
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -21,13 +21,16 @@ const autolinkingSchema = z.object({
   dependencies: z.record(z.string(), z.object({ platforms: z.record(z.string(), z.unknown()) })),
 });
 
-/** Returns the standard output. A failure throws an error that includes the standard error. */
+/** Returns the standard output. The standard error is printed only after a failure. */
 function runCommand(command: string, commandArguments: string[]): string {
-  return execFileSync(command, commandArguments, {
+  const { status, stdout, stderr, error } = spawnSync(command, commandArguments, {
     cwd: ROOT_DIRECTORY,
     encoding: 'utf8',
-    stdio: 'pipe',
   });
+  if (status !== 0) {
+    throw new UsageError(`${command} ${commandArguments.join(' ')} failed:\n${error ?? stderr}`);
+  }
+  return stdout;
 }
 
 function checkPatches(): void {

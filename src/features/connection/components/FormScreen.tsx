@@ -36,7 +36,7 @@ const useStyles = makeStyles(({ spacing }) => ({
     maxWidth: MAX_CONTENT_WIDTH,
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
   },
   footer: { marginTop: 'auto', gap: spacing.sm },
 }));

@@ -31,14 +31,10 @@ function DetailRow({ label, value, children }: DetailRowProps): ReactElement {
 }
 
 export function SavedIdentityCard({ serverConfig }: { serverConfig: ServerConfig }): ReactElement {
-  const { t, i18n } = useTranslation('connection');
+  const { t } = useTranslation('connection');
   const styles = useStyles();
   const { baseUrl, addedAt, pinnedKeys } = serverConfig;
-  const addedDate = new Date(addedAt).toLocaleDateString(i18n.language, {
-    day: 'numeric',
-    month: 'long',
-    year: 'numeric',
-  });
+  const addedDate = t('identity.addedDate', { addedAt: new Date(addedAt) });
 
   return (
     <View style={styles.card}>

@@ -153,7 +153,7 @@ const useStyles = makeStyles(({ colors, radii }) => ({
   card: {
     flexGrow: 1,
     minHeight: 140,
-    maxHeight: 308,
+    maxHeight: 342,
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.divider,

@@ -1,4 +1,5 @@
 import axios, { type AxiosAdapter } from 'axios';
+import { isEqual } from 'es-toolkit';
 import { URL } from 'react-native-url-polyfill';
 import { z } from 'zod';
 import { createStore } from 'zustand';
@@ -209,7 +210,7 @@ export class ConnectionService {
       return;
     }
     const { logger } = this.dependencies;
-    this.state.setState(change);
+    this.state.setState(state => (isEqual(state, { ...state, ...change }) ? state : change));
     this.storedState
       .writeValue(this.state.getState())
       .catch((error: unknown) => logger.logError('Storing the connection state failed', error));
