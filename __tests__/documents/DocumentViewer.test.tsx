@@ -4,7 +4,7 @@ import { startStandInServer } from '../../dev/server/startStandInServer';
 import { TEST_ACCOUNTS } from '../../dev/server/testAccounts';
 import { getOriginalFile } from '../../src/features/documents/api/assetFiles';
 import { enterText, pressButton } from '../support/renderApp';
-import { buildPng } from './fixtures/imageFiles';
+import { buildOrientedJpeg } from './fixtures/imageFiles';
 import { buildDocx, buildPptx, buildXlsx } from './fixtures/officeFiles';
 import { LANDSCAPE_PAGE, PORTRAIT_PAGE, buildPdf } from './fixtures/pdfFiles';
 import { openTestDocuments } from './openTestDocuments';
@@ -171,13 +171,13 @@ describe('an Office file', () => {
   });
 });
 
-test('an image is shown in the web view', async () => {
-  const png = await buildPng();
-  await showBoard('Photo.png', png);
+test('an image reaches the web view with its EXIF orientation intact', async () => {
+  const jpeg = await buildOrientedJpeg(6);
+  await showBoard('Photo.jpg', jpeg);
 
   tapDocument();
 
-  expect(await readShownFile('FileWebView')).toEqual(png);
+  expect(await readShownFile('FileWebView')).toEqual(jpeg);
 });
 
 describe('a member with the viewer role', () => {

@@ -131,6 +131,17 @@ describe('PDF', () => {
     expect(await readPageTexts(data)).toHaveLength(1);
   });
 
+  test('refuses more than MAX_PDF_ITEMS items over all pages and names the limit', async () => {
+    const overlappingFrames = Array.from({ length: 130 }, () => buildFrame());
+
+    const { data } = await exportItems(overlappingFrames, 'format=pdf');
+
+    expect(JSON.parse(data)).toEqual({
+      code: 'too_large',
+      message: expect.stringContaining('MAX_PDF_ITEMS'),
+    });
+  });
+
   test.each(['</text><b>&amp;', 'Größe Привет', '回顾会议', '안녕하세요'])(
     'keeps %s as text',
     async text => {

@@ -4,14 +4,11 @@ import { cp, readdir, rename } from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { findExtensionByMimeType } from '@inkhall/core/documents/documentTypes';
+import { addMemoryLimit } from '../conversion/memoryLimit';
 import { HttpError } from '../http/HttpError';
 
-const MAX_MEMORY_KILOBYTES = 2 * 1024 * 1024;
 const COMMAND_NOT_FOUND_EXIT_CODE = 127;
 const SETTINGS_PATH = path.join(__dirname, 'libreOfficeSettings.xcu');
-
-/** Node cannot set a child's resource limits, so a shell sets them and passes its arguments on. */
-const LAUNCH_SCRIPT = `ulimit -d ${MAX_MEMORY_KILOBYTES}; exec soffice "$@"`;
 
 interface OfficeConversion {
   sourcePath: string;
@@ -31,7 +28,8 @@ async function runLibreOffice(
   if (signal.aborted) {
     return null;
   }
-  const child = spawn('/bin/sh', ['-c', LAUNCH_SCRIPT, 'sh', ...commandArguments], {
+  const [executable, ...spawnArguments] = addMemoryLimit(['soffice', ...commandArguments]);
+  const child = spawn(executable, spawnArguments, {
     cwd: directory,
     env: { PATH: process.env.PATH, HOME: directory, TMPDIR: directory },
     stdio: 'ignore',

@@ -2,10 +2,10 @@ import workerpool, { type Pool } from 'workerpool';
 import { z } from 'zod';
 import { HttpError } from '../http/HttpError';
 import { JOB_TIMEOUT_MS } from './JobQueue';
+import { addMemoryLimit } from './memoryLimit';
 
-const MAX_HEAP_MEGABYTES = 1536;
-const MAX_WASM_MEGABYTES = 768;
-const WASM_PAGES_PER_MEGABYTE = 16;
+/** Below the process's memory limit, so that V8 collects garbage before an allocation fails. */
+const MAX_HEAP_MEGABYTES = 1024;
 
 /** An HttpError that a task threw. Its class is lost between processes. */
 const refusalSchema = z.object({
@@ -14,6 +14,21 @@ const refusalSchema = z.object({
 });
 
 type TaskTable = Record<string, (...parameters: never[]) => Promise<unknown>>;
+
+function createProcessPool(scriptPath: string, maxWorkers: number): Pool {
+  const [execPath, ...execArgv] = addMemoryLimit([
+    process.execPath,
+    `--require=${require.resolve('tsx/cjs')}`,
+    `--max-old-space-size=${MAX_HEAP_MEGABYTES}`,
+  ]);
+  // The server's own environment holds the database password.
+  const env = { HOME: process.env.HOME, TMPDIR: process.env.TMPDIR };
+  return workerpool.pool(scriptPath, {
+    workerType: 'process',
+    maxWorkers,
+    forkOpts: { execPath, execArgv, env },
+  });
+}
 
 /**
  * Runs the tasks of a worker script in child processes, which start on first use. Unlike a
@@ -28,19 +43,7 @@ export class WorkerPool<Tasks extends TaskTable> {
     maxWorkers: number,
     private readonly timeoutMs = JOB_TIMEOUT_MS,
   ) {
-    this.pool = workerpool.pool(scriptPath, {
-      workerType: 'process',
-      maxWorkers,
-      forkOpts: {
-        // The server's own environment holds the database password.
-        env: { HOME: process.env.HOME, TMPDIR: process.env.TMPDIR },
-        execArgv: [
-          `--require=${require.resolve('tsx/cjs')}`,
-          `--max-old-space-size=${MAX_HEAP_MEGABYTES}`,
-          `--wasm-max-mem-pages=${MAX_WASM_MEGABYTES * WASM_PAGES_PER_MEGABYTE}`,
-        ],
-      },
-    });
+    this.pool = createProcessPool(scriptPath, maxWorkers);
   }
 
   async runTask<Name extends keyof Tasks & string>(

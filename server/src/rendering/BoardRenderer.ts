@@ -27,6 +27,12 @@ function getMaxImageWidth(imageCount: number): number {
   return width ?? MIN_PAGE_IMAGE_WIDTH;
 }
 
+function* generateLines(texts: string[]): Generator<string> {
+  for (const text of texts) {
+    yield `${text}\n`;
+  }
+}
+
 /** Renders thumbnails and exports in worker processes, from the draw commands that the app uses. */
 export class BoardRenderer {
   private readonly workers = new WorkerPool<BoardTasks>(
@@ -59,16 +65,8 @@ export class BoardRenderer {
     options: RenderOptions,
     outputPath: string,
   ): Promise<void> {
-    const itemJsons = await this.context.store.items.listLiveJson(project.id);
-    // Sending the items as one message would block the event loop while it is serialised.
-    const itemsPath = `${outputPath}.jsonl`;
-    await pipeline(
-      itemJsons.map(json => `${json}\n`),
-      createWriteStream(itemsPath, { highWaterMark: WRITE_BUFFER_BYTES }),
-    );
-
-    const task = { ...options, title: project.name, itemsPath, outputPath };
-    const hasDocuments = itemJsons.some(json => json.includes('"assetId"'));
+    const task = { ...options, title: project.name, itemsPath: `${outputPath}.jsonl`, outputPath };
+    const { hasDocuments } = await this.writeItemsFile(project.id, task.itemsPath);
     const imageRequests = hasDocuments ? await this.workers.runTask('listBoardImages', task) : [];
     const maxWidth = getMaxImageWidth(imageRequests.length);
     const images = await pLimit(IMAGE_CONCURRENCY).map(imageRequests, request =>
@@ -82,6 +80,19 @@ export class BoardRenderer {
       task,
       images.filter(image => image !== null),
     );
+  }
+
+  /** Sending the items to the worker as one message would block the event loop. */
+  private async writeItemsFile(
+    projectId: string,
+    itemsPath: string,
+  ): Promise<{ hasDocuments: boolean }> {
+    const itemJsons = await this.context.store.items.listLiveJson(projectId);
+    await pipeline(
+      generateLines(itemJsons),
+      createWriteStream(itemsPath, { highWaterMark: WRITE_BUFFER_BYTES }),
+    );
+    return { hasDocuments: itemJsons.some(json => json.includes('"assetId"')) };
   }
 
   /** Resolves with null for an asset that is missing, belongs to another project or cannot be converted. */

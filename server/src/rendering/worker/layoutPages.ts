@@ -5,6 +5,7 @@ import type { Bounds } from '@inkhall/core/geometry/types';
 import type { BoardItem } from '@inkhall/core/protocol/boardItems';
 import { getItemBounds } from '@inkhall/core/scene/itemBounds';
 import type { Scene } from '@inkhall/core/scene/Scene';
+import { getItemText } from '@inkhall/core/text/itemText';
 import { HttpError } from '../../http/HttpError';
 import type { RenderOptions } from '../types';
 
@@ -18,7 +19,10 @@ const PNG = { pixelsPerUnit: 2, minSide: 1600, maxSide: 16_000, maxPixelCount: 3
 /** In points. The largest page that PDF readers accept is 14,400. */
 const PDF = { minSide: 600, maxSide: 14_000 };
 /** PDF pages are drawn enlarged, because the reader can zoom in on text that would become grey bars. */
-const PDF_DETAIL_FACTOR = 4;
+const PDF_DETAIL_FACTOR = 3;
+/** More would exceed the task timeout, and make a file too large to share. */
+const MAX_PDF_ITEMS = 15_000;
+const MAX_PDF_TEXT_LENGTH = 2_000_000;
 
 const EMPTY_BOUNDS = { minX: 0, minY: 0, maxX: 0, maxY: 0 };
 
@@ -89,16 +93,40 @@ function listExportBounds(scene: Scene, { format, frameId }: RenderOptions): Bou
   return [contentBounds];
 }
 
+function addPageMargin(bounds: Bounds): Bounds {
+  return expandBounds(bounds, getLongSide(bounds) * MARGIN_FRACTION);
+}
+
+function layoutPdfPages(scene: Scene, pageBounds: Bounds[]): BoardPage[] {
+  let itemCount = 0;
+  let textLength = 0;
+  return pageBounds.map(bounds => {
+    const items = scene.findItemsInBounds(bounds);
+    itemCount += items.length;
+    textLength += items.reduce((sum, item) => sum + getItemText(item).length, 0);
+    if (itemCount > MAX_PDF_ITEMS || textLength > MAX_PDF_TEXT_LENGTH) {
+      throw new HttpError(
+        'too_large',
+        `The pages exceed MAX_PDF_ITEMS ${MAX_PDF_ITEMS} or MAX_PDF_TEXT_LENGTH ${MAX_PDF_TEXT_LENGTH}`,
+      );
+    }
+    const surface = createPdfSurface(addPageMargin(bounds));
+    return { items, surface, outputScale: 1 / PDF_DETAIL_FACTOR };
+  });
+}
+
 /** Returns one page, or for a PDF one or more. */
 export function layoutPages(scene: Scene, options: RenderOptions): BoardPage[] {
-  if (options.format === 'thumbnail') {
-    return [layoutThumbnail(scene)];
+  switch (options.format) {
+    case 'thumbnail':
+      return [layoutThumbnail(scene)];
+    case 'pdf':
+      return layoutPdfPages(scene, listExportBounds(scene, options));
+    case 'png':
+      return listExportBounds(scene, options).map(bounds => ({
+        items: scene.findItemsInBounds(bounds),
+        surface: createPngSurface(addPageMargin(bounds)),
+        outputScale: 1,
+      }));
   }
-  return listExportBounds(scene, options).map(bounds => {
-    const items = scene.findItemsInBounds(bounds);
-    const pageBounds = expandBounds(bounds, getLongSide(bounds) * MARGIN_FRACTION);
-    return options.format === 'png'
-      ? { items, surface: createPngSurface(pageBounds), outputScale: 1 }
-      : { items, surface: createPdfSurface(pageBounds), outputScale: 1 / PDF_DETAIL_FACTOR };
-  });
 }

@@ -1,16 +1,16 @@
-import { open, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
+import { setImmediate } from 'node:timers/promises';
 import { THEME_COLORS } from '@inkhall/core/design/themeColors';
 import { drawItems } from '@inkhall/core/drawing/drawItems';
 import type { DrawOptions } from '@inkhall/core/drawing/types';
 import type { Size } from '@inkhall/core/geometry/types';
 import type { DocumentItem } from '@inkhall/core/protocol/boardItems';
-import { canvasItemSchema, type CanvasItem } from '@inkhall/core/protocol/items';
-import { Scene } from '@inkhall/core/scene/Scene';
 import { PDFDocument, createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 import sharp from 'sharp';
 import type { ImageRequest, RenderTask, ResolvedImage } from '../types';
 import { getDrawLabels } from './drawLabels';
 import { layoutPages, type BoardPage } from './layoutPages';
+import { loadScene } from './loadScene';
 import { paintCommands } from './paintCommands';
 
 const PDF_IMAGE_QUALITY = 90;
@@ -32,11 +32,7 @@ async function loadBoard(
   task: RenderTask,
   getImageUri: DrawOptions['getImageUri'],
 ): Promise<{ pages: BoardPage[]; drawOptions: DrawOptions }> {
-  const items: CanvasItem[] = [];
-  for await (const line of (await open(task.itemsPath)).readLines()) {
-    items.push(canvasItemSchema.parse(JSON.parse(line)));
-  }
-  const scene = new Scene(items);
+  const scene = await loadScene(task.itemsPath);
   const labels = getDrawLabels(task.language);
   return {
     pages: layoutPages(scene, task),
@@ -56,7 +52,7 @@ async function writePng(outputPath: string, page: BoardPage, options: DrawOption
   const { width, height } = getOutputSize(page);
   const canvas = createCanvas(width, height);
   await paintPage(canvas.getContext('2d'), page, options);
-  // sharp's encoder is several times faster than Skia's.
+  // sharp's encoder takes half the time of Skia's.
   await sharp(canvas.data(), { raw: { width, height, channels: 4 } })
     .removeAlpha()
     .png()
@@ -74,6 +70,8 @@ async function writePdf(task: RenderTask, pages: BoardPage[], options: DrawOptio
     // A page's context is the same class as a canvas's, but its declared type omits `drawImage`.
     await paintPage(pdf.beginPage(width, height) as SKRSContext2D, page, options);
     pdf.endPage();
+    // Skia's paths and images are freed only between turns of the event loop.
+    await setImmediate();
   }
   await writeFile(task.outputPath, pdf.close());
 }

@@ -10,7 +10,7 @@ const PAGE_GAP = 24;
 
 /** The most of the canvas that a new image or page covers. The toolbar takes some of the height. */
 const MAX_IMAGE_COVERAGE = { width: 0.7, height: 0.5 };
-const MAX_PAGE_COVERAGE = { width: 0.9, height: 0.65 };
+const MAX_PAGE_COVERAGE = { width: 0.85, height: 0.65 };
 
 const MAX_POSITION_ATTEMPTS = 100;
 

@@ -1,5 +1,5 @@
 import { MAX_PAGE_IMAGE_WIDTH } from '@inkhall/core/documents/pageImages';
-import { getBoxCenter } from '@inkhall/core/geometry/boxes';
+import { getBoxBounds } from '@inkhall/core/geometry/boxes';
 import type { Box } from '@inkhall/core/geometry/types';
 import type { DocumentItem } from '@inkhall/core/protocol/boardItems';
 import { createStore } from 'zustand';
@@ -14,8 +14,6 @@ import { ProjectUploads } from '../uploads/ProjectUploads';
 import { FileRefusalError, stagePickedFile, type FileRefusal } from '../uploads/stagePickedFile';
 import { BoardImageSource } from './BoardImageSource';
 import { getInsertionBox, getPageBox } from './documentBoxes';
-
-const CAMERA_MOVE_DURATION_MS = 400;
 
 /** Why Insert document added nothing. */
 type InsertNotice = FileRefusal | { reason: 'offline' | 'accessDenied' | 'unreadable' };
@@ -134,8 +132,7 @@ export class DocumentController {
       return false;
     }
     this.closeViewer();
-    const camera = { ...this.canvas.getCamera(), ...getBoxCenter(box) };
-    this.canvas.moveCamera(camera, CAMERA_MOVE_DURATION_MS);
+    this.canvas.fitBounds(getBoxBounds(box), { maxZoom: this.canvas.getCamera().zoom });
     return true;
   }
 

@@ -58,6 +58,6 @@ export function PdfPages({ documents, item, path, onDamagedFile }: PdfPagesProps
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  pageArea: { flex: 1, backgroundColor: colors.insetBackground },
+const useStyles = makeStyles(({ colors, spacing }) => ({
+  pageArea: { flex: 1, padding: spacing.sm, backgroundColor: colors.insetBackground },
 }));

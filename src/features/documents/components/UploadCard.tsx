@@ -79,7 +79,9 @@ function UploadProgress({
         align="center"
         maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}
       >
-        {t('upload.progress', { percentage: Math.floor(progress * 100) })}
+        {progress < 1
+          ? t('upload.progress', { percentage: Math.floor(progress * 100) })
+          : t('upload.finishing')}
       </Text>
       <ProgressBar
         progress={progress}

@@ -1,8 +1,9 @@
 import { isOfficeDocument } from '@inkhall/core/documents/documentTypes';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { makeStyles } from '../../../shared/theme/makeStyles';
+import { useTheme } from '../../../shared/theme/ThemeProvider';
 import { Button } from '../../../shared/ui/Button';
 import { ProgressBar } from '../../../shared/ui/ProgressBar';
 import { StatusView } from '../../../shared/ui/StatusView';
@@ -62,7 +63,6 @@ function DownloadedFile({
   source,
   ...viewerProps
 }: ViewerProps & { source: ViewerSource }): ReactElement {
-  const { t } = useTranslation('documents');
   const styles = useStyles();
   const { FileWebView } = viewerProps.documents.service.platform;
   const { query, progress } = useFileDownload(source.file);
@@ -70,12 +70,7 @@ function DownloadedFile({
   const handleDamagedFile = (): void => setIsDamaged(true);
 
   if (query.isPending) {
-    const title = t(progress > 0 ? 'viewer.downloading' : 'viewer.opening');
-    return (
-      <StatusView icon="description" tone="info" title={title}>
-        <ProgressBar progress={progress} label={title} />
-      </StatusView>
-    );
+    return <DownloadProgress progress={progress} />;
   }
   if (query.isError) {
     const failure = classifyDownloadError(query.error);
@@ -91,6 +86,20 @@ function DownloadedFile({
     <View style={styles.webViewArea}>
       <FileWebView path={query.data} onError={handleDamagedFile} />
     </View>
+  );
+}
+
+function DownloadProgress({ progress }: { progress: number }): ReactElement {
+  const { t } = useTranslation('documents');
+  const { colors } = useTheme();
+  if (progress === 0) {
+    const spinner = <ActivityIndicator aria-hidden size="large" color={colors.primary} />;
+    return <StatusView illustration={spinner} title={t('viewer.opening')} />;
+  }
+  return (
+    <StatusView icon="download" tone="info" title={t('viewer.downloading')}>
+      <ProgressBar progress={progress} label={t('viewer.downloading')} />
+    </StatusView>
   );
 }
 
