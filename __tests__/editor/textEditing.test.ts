@@ -148,6 +148,14 @@ describe('a remote change during typing', () => {
     expect(getLostTexts(board)).toEqual([['deleted', 'Mine']]);
   });
 
+  test('that makes the item unsupported leaves it unaltered', async () => {
+    const board = await openDraft(note, 'Mine');
+
+    board.receiveItems([{ ...note, content: { text: { richText: 'Theirs' } } }]);
+
+    expect([board.getOpCount(), getLostTexts(board)]).toEqual([0, [['deleted', 'Mine']]]);
+  });
+
   test('that removes write access shows the draft in a notice', async () => {
     const board = await openDraft(note, 'Mine');
 

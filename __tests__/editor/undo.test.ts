@@ -67,7 +67,7 @@ test.each([
 
   board.editor.history.undoStep();
 
-  expect([board.getOpCount(), board.notices]).toEqual([opCount, ['stepObsolete']]);
+  expect([board.getOpCount(), board.notices]).toEqual([opCount, ['stepSkipped']]);
 });
 
 test('moves the camera to an undone change that is off screen', async () => {

@@ -56,7 +56,7 @@ class ProjectEditor implements Editor {
       session,
       getDependentEdits: edits => buildDetachEdits(edits, canvas.scene),
       onRevert: items => revealOffscreenChange(canvas, items),
-      onObsoleteStep: () => this.notices.emit('stepObsolete'),
+      onStepSkipped: () => this.notices.emit('stepSkipped'),
     });
     this.unsubscribers = [
       canvas.pushPointerHandler(this.gestureRouter),

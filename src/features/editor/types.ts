@@ -42,7 +42,7 @@ export interface PenProgress {
 }
 
 /** Why a command had no effect. */
-export type EditorNotice = 'itemLocked' | 'stepObsolete' | 'textTooLong' | 'uploadIncomplete';
+export type EditorNotice = 'itemLocked' | 'stepSkipped' | 'textTooLong' | 'uploadIncomplete';
 
 export interface EditorDependencies {
   session: ProjectSession;

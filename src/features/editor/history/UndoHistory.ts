@@ -20,7 +20,7 @@ interface UndoHistoryOptions {
   /** Receives the items that an undo or a redo has changed or deleted. */
   onRevert: (items: CanvasItem[]) => void;
   /** Called for a step that other people's edits have left without effect. */
-  onObsoleteStep: () => void;
+  onStepSkipped: () => void;
 }
 
 /** The user's own steps in one session. Undo and redo write new ops. */
@@ -62,7 +62,7 @@ export class UndoHistory {
     );
     if (edits.length === 0) {
       this.state.setState({ [source]: remainingSteps });
-      this.options.onObsoleteStep();
+      this.options.onStepSkipped();
       return;
     }
     const inverseStep = this.submitStep(edits, true);

@@ -11,7 +11,7 @@ import type { Editor } from '../types';
 import { getCellPosition, getGridPositions, getSquareColumnCount } from './noteGrid';
 
 /** A colour with at most this many notes always forms one column. */
-const MIN_COLOR_COLUMN_LENGTH = 6;
+const SINGLE_COLUMN_NOTE_COUNT = 6;
 
 function groupByColor(notes: NoteItem[]): NoteItem[][] {
   const colors = notes.map(note => (note.style.fillColor ?? DEFAULT_NOTE_COLOR).toUpperCase());
@@ -25,7 +25,7 @@ function getGroupPositions(groupSizes: number[], origin: Point, cellSize: Size):
   const maxRowCount =
     groupSizes.length === 1
       ? Math.ceil(noteCount / squareSide)
-      : Math.max(squareSide, MIN_COLOR_COLUMN_LENGTH);
+      : Math.max(squareSide, SINGLE_COLUMN_NOTE_COUNT);
   let firstColumnIndex = 0;
   return groupSizes.flatMap(groupSize => {
     const columnCount = Math.ceil(groupSize / maxRowCount);

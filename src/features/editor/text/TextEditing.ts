@@ -1,8 +1,10 @@
 import { applyPatch } from '@inkhall/core/protocol/applyOp';
 import type { ItemEdit, ItemPatch } from '@inkhall/core/protocol/ops';
 import { getItemText } from '@inkhall/core/text/itemText';
+import type { LostTextReport } from '../../sync/types';
 import { canWriteProject } from '../canWriteProject';
 import { buildCreateEdit, buildDeleteEdit, buildUpdateEdits } from '../items/itemEdits';
+import { isLockedItem, isSupportedItem } from '../items/itemQueries';
 import type { Editor } from '../types';
 import {
   canHoldText,
@@ -18,7 +20,7 @@ const DRAFT_STORAGE_KEY = 'textDraft';
 function buildDraftEdits(draft: TextDraft): ItemEdit[] {
   const { item, isNewItem, text } = draft;
   if (item.type === 'text' && text.trim() === '') {
-    return isNewItem ? [] : [buildDeleteEdit(item)];
+    return isNewItem || isLockedItem(item) ? [] : [buildDeleteEdit(item)];
   }
   const patch = getDraftPatch(draft);
   return isNewItem
@@ -94,7 +96,7 @@ export class TextEditing {
     }
   }
 
-  /** Follows the item in the scene. Committing after its deletion makes the session offer the text as a new note. */
+  /** Follows the item in the scene. When it is deleted, a notice offers the draft as a new note. */
   refreshDraftItem(): void {
     const draft = this.getDraft();
     const item = draft && this.editor.canvas.scene.getItem(draft.item.id);
@@ -122,13 +124,24 @@ export class TextEditing {
     this.editor.state.setState({ textDraft: null });
   }
 
+  /** Returns false when the session refused the draft. */
   private submitDraft(draft: TextDraft): boolean {
+    const { item, initialText, text } = draft;
+    if (!draft.isNewItem && !isSupportedItem(this.editor.canvas.scene.getItem(item.id))) {
+      this.reportLostText({ reason: 'deleted', text, item });
+      return true;
+    }
     const isAccepted = this.editor.applyEdits(buildDraftEdits(draft));
-    const text = getItemText(draft.item);
-    const isRemoteText = ![draft.initialText, draft.text, ''].includes(text);
-    if (isAccepted && isRemoteText) {
-      this.editor.session.reportLostText({ reason: 'replaced', text, item: draft.item });
+    const replacedText = getItemText(item);
+    if (isAccepted && replacedText !== initialText && replacedText !== text) {
+      this.reportLostText({ reason: 'replaced', text: replacedText, item });
     }
     return isAccepted;
+  }
+
+  private reportLostText(report: LostTextReport): void {
+    if (report.text.trim() !== '') {
+      this.editor.session.reportLostText(report);
+    }
   }
 }

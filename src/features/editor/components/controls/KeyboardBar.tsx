@@ -95,7 +95,9 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
     minHeight: MIN_TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 4,
+    paddingLeft: spacing.xs,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.divider,
   },
   done: { paddingHorizontal: spacing.sm },
 }));

@@ -109,13 +109,15 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
   panel: { paddingBottom: 5 },
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     marginBottom: spacing.xs,
     paddingLeft: spacing.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  tabs: { flex: 1, flexDirection: 'row', gap: spacing.xs },
+  tabs: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: spacing.xs },
   tab: {
     flexShrink: 1,
     minHeight: MIN_TOUCH_TARGET,

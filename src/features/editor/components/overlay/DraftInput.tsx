@@ -1,7 +1,7 @@
 import { getItemTextColor } from '@inkhall/core/drawing/itemColors';
 import { fromBoxPoint } from '@inkhall/core/geometry/boxes';
 import { toScreenPoint } from '@inkhall/core/geometry/camera';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -31,8 +31,9 @@ export function DraftInput({ editor, draft }: DraftInputProps): ReactElement {
       getEditingCamera(layout, { camera: editor.canvas.getCamera(), size }, controlsHeight).zoom,
   );
 
-  // The caret starts after the existing text. Once the input has focus, it owns the selection.
+  // The caret starts after the existing text. From then on the native input owns the selection.
   const [initialCaretIndex, setInitialCaretIndex] = useState<number | null>(draft.text.length);
+  useEffect(() => setInitialCaretIndex(null), []);
 
   const origin = fromBoxPoint(inputArea, item);
   const rotate = `${item.rotation}rad`;
@@ -63,6 +64,7 @@ export function DraftInput({ editor, draft }: DraftInputProps): ReactElement {
       {/* `value` only echoes the native text. With `defaultValue`, a new font size would reset that text. */}
       <TextInput
         autoFocus
+        testID="draft-input"
         aria-label={t(`text.labels.${item.type}`)}
         allowFontScaling={false}
         cursorColor={colors.primary}
@@ -76,7 +78,7 @@ export function DraftInput({ editor, draft }: DraftInputProps): ReactElement {
         textBreakStrategy="simple"
         value={draft.text}
         onChangeText={text => editor.textEditing.setDraftText(item.id, text)}
-        onFocus={() => setInitialCaretIndex(null)}
+
         onSubmitEditing={isTitle ? () => editor.textEditing.commitDraft() : undefined}
         style={[styles.input, fontStyle]}
       />
