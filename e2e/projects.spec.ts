@@ -62,7 +62,7 @@ test('a member leaves from the open Workspace', async ({ openPhone, server }) =>
   await phone.openProject('Roadmap');
 
   await phone.tapButton('More');
-  await phone.tapButton(/^(Share|Members)$/);
+  await phone.tapButton('Members');
   await phone.tapButton('Leave project');
   await getDialogButton(phone, 'Leave').tap();
 

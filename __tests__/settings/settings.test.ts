@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { THEME_COLORS } from '@inkhall/core/design/themeColors';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { startStandInServer } from '../../dev/server/startStandInServer';
-import { TEST_ACCOUNTS } from '../../dev/server/testAccounts';
+import { TEST_ACCOUNTS, TEST_PASSWORD } from '../../dev/server/testAccounts';
 import {
   cacheProject,
   createUnsyncedProject,
@@ -10,7 +10,7 @@ import {
   selectOption,
 } from '../projects/projectSteps';
 import { buildNote } from '../support/factories';
-import { enterText, pressButton, renderSignedInApp } from '../support/renderApp';
+import { enterText, pressButton, renderApp, renderSignedInApp } from '../support/renderApp';
 
 const FEEDBACK_LABEL = 'What could be better?';
 
@@ -162,6 +162,31 @@ describe('Send feedback', () => {
     await screen.findByText(/^Not sent: can’t reach the server/);
 
     expect(screen.getByLabelText(FEEDBACK_LABEL)).toHaveDisplayValue('Add a timer');
+  });
+
+  test('restores the text after a restart', async () => {
+    await enterText(FEEDBACK_LABEL, 'Add a timer');
+
+    screen.unmount();
+    renderApp(platform);
+    await screen.findByText('Roadmap');
+    await pressSettingsRow('Send feedback');
+
+    expect(screen.getByLabelText(FEEDBACK_LABEL)).toHaveDisplayValue('Add a timer');
+  });
+
+  test('hides the text from the next account after a session has ended', async () => {
+    await enterText(FEEDBACK_LABEL, 'Add a timer');
+    await server.faults.endSessions(TEST_ACCOUNTS.owner.id);
+    await pressButton('Send');
+
+    await enterText('Email', TEST_ACCOUNTS.editor.email);
+    await enterText('Password', TEST_PASSWORD);
+    await pressButton('Sign in');
+    await screen.findByText('Roadmap');
+    await pressSettingsRow('Send feedback');
+
+    expect(screen.getByLabelText(FEEDBACK_LABEL)).toHaveDisplayValue('');
   });
 
   test('asks before Back discards the text', async () => {

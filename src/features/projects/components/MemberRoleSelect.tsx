@@ -1,4 +1,5 @@
 import type { ProjectMember } from '@inkhall/core/protocol/projects';
+import { noop } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../../shared/ui/ConfirmDialog';
@@ -23,13 +24,11 @@ export function MemberRoleSelect({ member }: MemberRoleSelectProps): ReactElemen
 
   function changeRole(role: AssignableRole): void {
     // Unlike a callback of `mutate`, the promise also reports a failure after the sheet has closed.
-    saving
-      .mutateAsync([{ email, role }])
-      .catch((error: unknown) =>
-        toasts.showToast({
-          message: `${t('share.roleNotChanged')} ${describeRequestError(error, t)}`,
-        }),
-      );
+    saving.mutateAsync([{ email, role }]).catch((error: unknown) =>
+      toasts.showToast({
+        message: `${t('share.roleNotChanged')} ${describeRequestError(error, t)}`,
+      }),
+    );
   }
 
   function closeDialog(): void {
@@ -61,7 +60,7 @@ export function MemberRoleSelect({ member }: MemberRoleSelectProps): ReactElemen
         isLoading={removal.isPending}
         errorMessage={removal.error && describeRequestError(removal.error, t)}
         onConfirm={() => removal.mutate(member.userId, { onSuccess: closeDialog })}
-        onCancel={closeDialog}
+        onCancel={removal.isPending ? noop : closeDialog}
       />
     </>
   );

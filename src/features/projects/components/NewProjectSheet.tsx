@@ -1,4 +1,5 @@
 import type { Project } from '@inkhall/core/protocol/projects';
+import { noop } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -60,9 +61,12 @@ export function NewProjectSheet({ isVisible, onClose }: NewProjectSheetProps): R
   return (
     <BottomSheet
       isVisible={isVisible}
-      onClose={closeSheet}
+      onClose={creation.isPending ? noop : closeSheet}
       title={t('create.title')}
-      leadingAction={{ label: t('common:cancel'), onPress: discardAndClose }}
+      leadingAction={{
+        label: t('common:cancel'),
+        onPress: creation.isPending ? noop : discardAndClose,
+      }}
       footer={
         <>
           <RequestBanner offlineMessage={t('needsConnection.create')} error={creation.error} />

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHasNetwork } from '../../../shared/platform/deviceState';
@@ -64,7 +65,7 @@ export function RemoveProjectDialog({
           : t(`needsConnection.${removalKind}`)
       }
       onConfirm={handleConfirm}
-      onCancel={handleCancel}
+      onCancel={removal.isPending ? noop : handleCancel}
     />
   );
 }

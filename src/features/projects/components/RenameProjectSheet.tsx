@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHasNetwork } from '../../../shared/platform/deviceState';
@@ -44,9 +45,12 @@ export function RenameProjectSheet({
   return (
     <BottomSheet
       isVisible={isVisible}
-      onClose={closeSheet}
+      onClose={renaming.isPending ? noop : closeSheet}
       title={t('rename.title')}
-      leadingAction={{ label: t('common:cancel'), onPress: discardAndClose }}
+      leadingAction={{
+        label: t('common:cancel'),
+        onPress: renaming.isPending ? noop : discardAndClose,
+      }}
       footer={
         <>
           <RequestBanner offlineMessage={t('needsConnection.rename')} error={renaming.error} />
@@ -59,13 +63,7 @@ export function RenameProjectSheet({
         </>
       }
     >
-      <TextField
-        {...fieldProps}
-        autoFocus
-        selectTextOnFocus
-        onSubmitEditing={handleSubmit}
-        style={styles.field}
-      />
+      <TextField {...fieldProps} autoFocus onSubmitEditing={handleSubmit} style={styles.field} />
     </BottomSheet>
   );
 }

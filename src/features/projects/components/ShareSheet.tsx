@@ -37,7 +37,7 @@ export function ShareSheet({ project, isVisible, onClose }: ProjectModalProps): 
     <BottomSheet
       isVisible={isVisible}
       onClose={onClose}
-      title={t(isOwner ? 'share.title' : 'share.members')}
+      title={isOwner ? t('share.title') : project.name}
       trailingAction={{ label: t('common:done'), onPress: onClose }}
     >
       {!hasNetwork && (

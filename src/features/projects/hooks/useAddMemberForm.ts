@@ -44,19 +44,17 @@ export function useAddMemberForm(projectId: string, members: ProjectMember[]): A
   }
 
   function addMembers(emails: string[]): void {
+    const requests = emails.map(email => ({ email, role }));
+    const count = emails.length;
     setValidationMessage(null);
-    saving.mutate(
-      emails.map(email => ({ email, role })),
-      {
-        onSuccess: () => {
-          setEmailText(currentText => (currentText === emailText ? '' : currentText));
-          toasts.showToast({
-            message: t('share.added', { count: emails.length }),
-            isSuccess: true,
-          });
-        },
+    // Toasts, because the sheet may be closed before the requests end.
+    saving.mutate(requests, {
+      onSuccess: () => {
+        setEmailText(currentText => (currentText === emailText ? '' : currentText));
+        toasts.showToast({ message: t('share.added', { count }), isSuccess: true });
       },
-    );
+      onError: () => toasts.showToast({ message: t('share.notAdded', { count }) }),
+    });
   }
 
   function submitForm(): void {

@@ -4,19 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useRootNavigation } from '../../../shared/navigation/routes';
 import { ConfirmDialog } from '../../../shared/ui/ConfirmDialog';
+import { useFeedbackDraft } from '../hooks/useFeedbackDraft';
 
-/** While `hasDraft`, asks before any navigation removes the screen. */
-export function DiscardFeedbackGuard({ hasDraft }: { hasDraft: boolean }): ReactElement {
+/** While there is a draft, asks before any navigation removes the screen. */
+export function DiscardFeedbackGuard(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const navigation = useRootNavigation();
+  const { text, discardDraft } = useFeedbackDraft();
   const [preventedAction, setPreventedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasDraft, ({ data }) => {
+  usePreventRemove(text.trim() !== '', ({ data }) => {
     Keyboard.dismiss();
     setPreventedAction(data.action);
   });
 
   function handleDiscard(): void {
+    discardDraft();
     setPreventedAction(null);
     if (preventedAction) {
       navigation.dispatch(preventedAction);

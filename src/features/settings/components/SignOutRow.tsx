@@ -4,13 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../../shared/ui/ConfirmDialog';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { useAuth } from '../../auth/hooks/useAuth';
+import { useFeedbackDraft } from '../hooks/useFeedbackDraft';
 import { usePendingOpCount } from '../hooks/usePendingOpCount';
 
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation('settings');
   const auth = useAuth();
   const pendingOpCount = usePendingOpCount();
-  const { mutate, reset, isPending, error } = useMutation({ mutationFn: () => auth.signOut() });
+  const { discardDraft } = useFeedbackDraft();
+  const { mutate, reset, isPending, error } = useMutation({
+    mutationFn: () => auth.signOut(),
+    onSuccess: discardDraft,
+  });
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const hasPendingOps = pendingOpCount > 0;
 

@@ -6,6 +6,7 @@ import { useLogger } from '../../../shared/logging/logger';
 import { usePlatform } from '../../../shared/platform/PlatformContext';
 import { sendFeedback } from '../api/feedbackApi';
 import { writeLogFile } from '../log/writeLogFile';
+import { useFeedbackDraft } from './useFeedbackDraft';
 
 interface FeedbackForm {
   text: string;
@@ -23,7 +24,7 @@ export function useFeedbackForm(): FeedbackForm {
   const { httpClient } = useAccount();
   const platform = usePlatform();
   const logger = useLogger();
-  const [text, setText] = useState('');
+  const { text, setText, discardDraft } = useFeedbackDraft();
   const [isLogAttached, setIsLogAttached] = useState(false);
 
   const { mutate, isPending, isSuccess, error } = useMutation({
@@ -35,6 +36,7 @@ export function useFeedbackForm(): FeedbackForm {
         log,
       });
     },
+    onSuccess: discardDraft,
   });
 
   return {

@@ -91,14 +91,15 @@ export function FeedbackScreen(): ReactElement {
           onPress={form.submitForm}
         />
       </View>
-      <DiscardFeedbackGuard hasDraft={form.text.trim() !== '' && !form.isSent} />
+      <DiscardFeedbackGuard />
     </Screen>
   );
 }
 
 const useStyles = makeStyles(({ colors, spacing }) => ({
   content: { flexGrow: 1 },
-  field: { flexGrow: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.lg },
+  // Without a height, a native input in a ScrollView grows with its text and pushes the counter away.
+  field: { height: 200, flexGrow: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.lg },
   switchRow: {
     borderTopWidth: 1,
     borderBottomWidth: 1,
