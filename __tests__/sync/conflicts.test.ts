@@ -86,17 +86,23 @@ test('reports the text of another user that an op replaces', async () => {
   ]);
 });
 
-test('needs one further request when another user moved the same 40 items', async () => {
-  const items = range(40).map(() => buildNote());
+test.each([
+  [2, 'moved', item => buildUpdateEdit(item, { x: 7 })],
+  [1, 'deleted', buildDeleteEdit],
+])(
+  'sends %i requests for 40 items that another user %s',
+  async (requestCount, _verb, buildRemoteEdit) => {
+    const items = range(40).map(() => buildNote());
 
-  const { remote } = await causeConflict({
-    items,
-    localEdits: items.map(item => buildUpdateEdit(item, { x: 40 })),
-    remoteEdits: items.map(item => buildUpdateEdit(item, { x: 7 })),
-  });
+    const { remote } = await causeConflict({
+      items,
+      localEdits: items.map(item => buildUpdateEdit(item, { x: 40 })),
+      remoteEdits: items.map(buildRemoteEdit),
+    });
 
-  expect(remote.countRequests('ops')).toBe(2);
-});
+    expect(remote.countRequests('ops')).toBe(requestCount);
+  },
+);
 
 test('rebases a never-sent op without a request', async () => {
   const otherNote = buildNote();

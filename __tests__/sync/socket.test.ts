@@ -1,5 +1,4 @@
 import { buildCreateEdit, buildNote } from '../support/factories';
-import { waitUntil } from '../support/waitUntil';
 import { buildDeleteEdit, buildUpdateEdit } from './editFactories';
 import { openTestSession } from './openTestSession';
 import {

@@ -1,5 +1,5 @@
 import type { Point } from '@inkhall/core/geometry/types';
-import type { Phone } from './support/Phone';
+import type { Phone } from './Phone';
 
 async function enterNoteText(phone: Phone, text: string): Promise<void> {
   await phone.getField(phone.t('editor:text.labels.note')).fill(text);

@@ -1,4 +1,3 @@
-import { hasWriteAccess } from '@inkhall/core/protocol/projects';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -7,6 +6,7 @@ import { Banner } from '../../../shared/ui/Banner';
 import { BottomSheet } from '../../../shared/ui/BottomSheet';
 import { Button } from '../../../shared/ui/Button';
 import { Text } from '../../../shared/ui/Text';
+import { canWriteProject } from '../canWriteProject';
 import type { LostText, ProjectSession } from '../types';
 
 interface LostTextNoticeProps {
@@ -18,10 +18,7 @@ interface LostTextNoticeProps {
 export function LostTextNotice({ session, lostText }: LostTextNoticeProps): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
   const styles = useStyles();
-  const canKeep = useStore(
-    session.state,
-    state => state.hasAccess && hasWriteAccess(state.project.role),
-  );
+  const canKeep = useStore(session.state, canWriteProject);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const keepAction = { label: t('lostText.keep'), onPress: () => session.keepLostText(lostText) };
   const showAction = { label: t('lostText.show'), onPress: () => setIsSheetVisible(true) };

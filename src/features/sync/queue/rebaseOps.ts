@@ -83,9 +83,9 @@ export function rebaseOps(ops: QueuedOp[], serverItem: CanvasItem | null): Rebas
 }
 
 /**
- * Returns whether a rebase on a live item changes only the `baseRevision` of `op`. Such a
+ * Returns whether a rebase never changes the payload of `op` or reports text for it. Such a
  * rebase is harmless even if the server has accepted `op`, because it recognises the op's id.
  */
 export function isRebaseNeutral(op: QueuedOp): boolean {
-  return op.kind === 'update' && !op.isUndo && getTypedText(op.payload) === null;
+  return op.kind !== 'create' && !op.isUndo && getTypedText(op.payload) === null;
 }

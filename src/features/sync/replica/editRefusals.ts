@@ -2,7 +2,7 @@ import { applyPatch } from '@inkhall/core/protocol/applyOp';
 import { MAX_LIVE_ITEMS } from '@inkhall/core/protocol/limits';
 import { findExceededOpLimit } from '@inkhall/core/protocol/opLimits';
 import type { ItemEdit } from '@inkhall/core/protocol/ops';
-import { hasWriteAccess } from '@inkhall/core/protocol/projects';
+import { canWriteProject } from '../canWriteProject';
 import { collectLostText, getTypedText } from '../queue/lostText';
 import type { ProjectReplica } from './ProjectReplica';
 import type { EditRefusal, LostText } from '../types';
@@ -11,8 +11,7 @@ const ITEM_COUNT_CHANGE_BY_KIND = { create: 1, update: 0, delete: -1 };
 
 /** Returns why the server would refuse `edits`, or null. */
 export function findEditRefusal(replica: ProjectReplica, edits: ItemEdit[]): EditRefusal | null {
-  const { project, hasAccess } = replica.record.getState();
-  if (!hasAccess || !hasWriteAccess(project.role)) {
+  if (!canWriteProject(replica.record.getState())) {
     return 'readOnly';
   }
   let itemCount = replica.visibleItems.countItems();

@@ -71,13 +71,16 @@ export function resolveConflict(
 
 /** Rebases those of the sent `ops` that would conflict next, where that is safe. It saves a request for each. */
 export function rebaseNeutralOps(replica: ProjectReplica, ops: QueuedOp[]): void {
-  for (const itemId of new Set(ops.map(op => op.itemId))) {
-    const isLive = replica.confirmedItems.getItem(itemId)?.deleted === false;
-    const isNeutral = replica.queue.getItemOps(itemId).every(isRebaseNeutral);
-    if (isLive && isNeutral && hasOutdatedOps(replica, itemId)) {
+  const itemIds = new Set(ops.map(op => op.itemId));
+  for (const itemId of itemIds) {
+    if (
+      hasOutdatedOps(replica, itemId) &&
+      replica.queue.getItemOps(itemId).every(isRebaseNeutral)
+    ) {
       replica.rebaseItemOps(itemId);
     }
   }
+  replica.refreshItems(itemIds, 'remote');
 }
 
 /** Stores `items` from a pull or the socket, which complete the changes up to `toRevision`. */
