@@ -6,11 +6,7 @@ import type { CanvasItem } from '@inkhall/core/protocol/items';
 import type { ItemEdit } from '@inkhall/core/protocol/ops';
 import { startSession } from '@inkhall/server/auth/sessions';
 import { buildServer } from '@inkhall/server/buildServer';
-import {
-  createServerContext,
-  type ServerContext,
-  type ServerSettings,
-} from '@inkhall/server/context';
+import { createServerContext, type ServerContext } from '@inkhall/server/context';
 import { handleUnknownRoute } from '@inkhall/server/http/errorHandler';
 import type { LogSettings } from '@inkhall/server/http/logging';
 import type { App } from '@inkhall/server/http/types';
@@ -48,7 +44,6 @@ export interface StandInOptions {
   openStore?(): Promise<Store>;
   hasSampleProjects?: boolean;
   hasSingleSignOn?: boolean;
-  settings?: Partial<ServerSettings>;
   trustedProxies?: string[];
   log?: LogSettings;
 }
@@ -114,7 +109,6 @@ export async function startStandInServer(options: StandInOptions = {}): Promise<
     pinnedKeys: [computePin(tls.cert)],
     assetDirectory,
     ...DEFAULT_LIFETIMES,
-    ...options.settings,
   });
   await seedStore(context, options);
 

@@ -103,6 +103,18 @@ describe('a signed-in user', () => {
     expect(await getRefreshStatus()).toBe(401);
   });
 
+  test('has the identity of link-sso', async () => {
+    await runAdmin(`user link-sso ${user.email} issuer subject`);
+
+    expect((await server.store.users.findBySsoIdentity('issuer', 'subject')).id).toBe(user.id);
+  });
+
+  test('does not lose their identity to link-sso for another user', async () => {
+    await expect(
+      runAdmin(`user link-sso ${owner.email} issuer ${user.ssoSubject}`),
+    ).rejects.toThrow('already linked');
+  });
+
   test('has no identity after unlink-sso', async () => {
     await runAdmin(`user unlink-sso ${user.email}`);
 

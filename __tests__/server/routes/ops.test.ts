@@ -208,6 +208,14 @@ describe('concurrent writers', () => {
     expect(responses.map(({ status }) => status).sort()).toEqual([200, ...Array(19).fill(409)]);
   });
 
+  test('have every batch applied when the batches exceed one commit', async () => {
+    const batches = range(6).map(() => range(200).map(() => buildCreateOp()));
+
+    const responses = await Promise.all(batches.map(postBatch));
+
+    expect(new Set(responses.flatMap(({ data }) => data.revisions)).size).toBe(1_200);
+  });
+
   test('get consecutive revisions, also when they bypass the commit queue', async () => {
     const commitNote = () =>
       server.commitEdits(projectId, TEST_ACCOUNTS.owner, [buildCreateEdit(buildNote())]);

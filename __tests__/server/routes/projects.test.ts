@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { projectSchema } from '@inkhall/core/protocol/projects';
 import { CLOSE_CODE_ACCESS_LOST } from '@inkhall/core/protocol/realtime';
+import { commitBatches } from '@inkhall/server/ops/commitBatches';
 import { MAX_PAGE_BYTES } from '@inkhall/server/ops/itemRoutes';
 import { range } from 'es-toolkit';
 import { fetchAllItems } from '../../../dev/server/apiClient';
@@ -84,6 +85,16 @@ describe('projects', () => {
       toRevision: 1,
       items: [{ id: op.itemId }],
     });
+  });
+
+  test('reports the revision of an op that was never broadcast when it is repeated', async () => {
+    const { room } = await server.joinRoom(projectId, viewer);
+    const op = buildCreateOp();
+    await commitBatches(server.store.items, projectId, [{ author: editor, ops: [op] }]);
+
+    await server.editor.post(`${projectPath}/ops`, op);
+
+    expect(await room.exchangePing()).toMatchObject({ revision: 1 });
   });
 
   test("sends a rename to an open socket, with the receiver's role", async () => {

@@ -91,6 +91,21 @@ async function resetPassword(
   return `Reset the password of ${user.email} and ended their sessions${describePassword(password, options)}`;
 }
 
+async function linkSsoIdentity(
+  { store }: AdminContext,
+  email: string,
+  issuer: string,
+  subject: string,
+): Promise<string> {
+  const user = await requireUser(store, email);
+  const linkedUser = await store.users.findBySsoIdentity(issuer, subject);
+  if (linkedUser) {
+    throw new UsageError(`Subject ${subject} is already linked to ${linkedUser.email}`);
+  }
+  await store.users.update(user.id, { ssoIssuer: issuer, ssoSubject: subject });
+  return `Linked ${user.email}`;
+}
+
 async function unlinkSsoIdentity({ store }: AdminContext, email: string): Promise<string> {
   const user = await requireUser(store, email);
   await store.users.update(user.id, { ssoIssuer: null, ssoSubject: null });
@@ -119,6 +134,10 @@ export function addUserCommands(program: Command, bindAction: BindAction): void 
     .description('print a new generated password, and end sessions and sockets')
     .addOption(passwordOption)
     .action(bindAction(resetPassword));
+  user
+    .command('link-sso <email> <issuer> <subject>')
+    .description('link an identity whose provider does not verify emails')
+    .action(bindAction(linkSsoIdentity));
   user
     .command('unlink-sso <email>')
     .description('let the next single sign-on link the account by its verified email')

@@ -32,26 +32,30 @@ export class LoginLimiter {
   private readonly counters: Counter[];
 
   constructor(app: App) {
+    // The address comes first, so that a blocked one cannot evict entries of the other counters.
     this.counters = [
+      { max: MAX_FAILURES_PER_ADDRESS, keyGenerator: getAddress },
       { max: MAX_FAILURES_PER_EMAIL_AND_ADDRESS, keyGenerator: getEmailAndAddress },
       { max: MAX_FAILURES_PER_EMAIL, keyGenerator: getEmail },
-      { max: MAX_FAILURES_PER_ADDRESS, keyGenerator: getAddress },
     ].map(limit => app.createRateLimit({ ...limit, timeWindow: WINDOW_MS }));
   }
 
   /** Throws 429 when a limit is reached. A refused attempt is not counted. */
   async countAttempt(request: FastifyRequest): Promise<void> {
-    const states = await Promise.all(this.counters.map(counter => counter(request)));
-    const delaysMs = states.flatMap(state =>
-      !state.isAllowed && state.isExceeded ? [state.ttl] : [],
-    );
-    if (delaysMs.length > 0) {
-      await this.refundAttempt(request);
-      throw new HttpError('rate_limited', 'Too many failed logins', Math.max(...delaysMs));
+    for (const [index, counter] of this.counters.entries()) {
+      const state = await counter(request);
+      if (!state.isAllowed && state.isExceeded) {
+        await this.refundAttempt(request, this.counters.slice(0, index + 1));
+        throw new HttpError(
+          'rate_limited',
+          `Failed logins exceed the limit ${state.max}`,
+          state.ttl,
+        );
+      }
     }
   }
 
-  async refundAttempt(request: FastifyRequest): Promise<void> {
-    await Promise.all(this.counters.map(counter => counter(request, { refund: true })));
+  async refundAttempt(request: FastifyRequest, counters = this.counters): Promise<void> {
+    await Promise.all(counters.map(counter => counter(request, { refund: true })));
   }
 }

@@ -1,13 +1,23 @@
+import { MAX_BATCH_OPS } from '@inkhall/core/protocol/limits';
 import type { ServerContext } from '../context';
 import { commitBatches } from './commitBatches';
 import type { BatchResult, OpBatch } from './types';
 
-/** Bounds one transaction at this many times MAX_BATCH_BYTES. */
-const MAX_BATCHES_PER_COMMIT = 32;
-
 interface QueuedBatch extends OpBatch {
   resolve(result: BatchResult): void;
   reject(error: unknown): void;
+}
+
+/** Removes the first batch, and those after it that keep the group within MAX_BATCH_OPS. */
+function dequeueGroup(queue: QueuedBatch[]): QueuedBatch[] {
+  let opCount = 0;
+  for (const [index, batch] of queue.entries()) {
+    opCount += batch.ops.length;
+    if (index > 0 && opCount > MAX_BATCH_OPS) {
+      return queue.splice(0, index);
+    }
+  }
+  return queue.splice(0);
 }
 
 /**
@@ -35,7 +45,7 @@ export class CommitQueue {
   private async drainQueue(projectId: string, queue: QueuedBatch[]): Promise<void> {
     this.queuesByProjectId.set(projectId, queue);
     while (queue.length > 0) {
-      await this.commitGroup(projectId, queue.splice(0, MAX_BATCHES_PER_COMMIT));
+      await this.commitGroup(projectId, dequeueGroup(queue));
     }
     this.queuesByProjectId.delete(projectId);
   }
@@ -44,9 +54,8 @@ export class CommitQueue {
     const { store, rooms } = this.context;
     try {
       const { results, changes } = await commitBatches(store.items, projectId, group);
-      if (changes.items.length > 0) {
-        rooms.broadcastItemChanges(projectId, changes);
-      }
+      // Without items this still reports the revision, in case a commit's result was lost.
+      rooms.broadcastItemChanges(projectId, changes);
       results.forEach((result, index) => group[index]?.resolve(result));
     } catch (error) {
       group.forEach(batch => batch.reject(error));

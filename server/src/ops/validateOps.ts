@@ -1,7 +1,6 @@
 import { STATUS_BY_ERROR_CODE, type ErrorCode } from '@inkhall/core/protocol/errors';
 import { OP_LIMITS, findExceededOpLimit } from '@inkhall/core/protocol/opLimits';
 import { opSchema, type Op } from '@inkhall/core/protocol/ops';
-import { z } from 'zod';
 import type { OpRejection } from './types';
 
 export function createRejection(code: ErrorCode, message: string): OpRejection {
@@ -14,7 +13,9 @@ export function validateOps(candidates: unknown[]): { ops: Op[]; rejection?: OpR
   for (const candidate of candidates) {
     const { data: op, error } = opSchema.safeParse(candidate);
     if (error) {
-      return { ops, rejection: createRejection('invalid_request', z.prettifyError(error)) };
+      const [issue] = error.issues;
+      const message = `${['op', ...issue.path].join('.')}: ${issue.message}`;
+      return { ops, rejection: createRejection('invalid_request', message) };
     }
     const limitName = findExceededOpLimit(op);
     if (limitName) {

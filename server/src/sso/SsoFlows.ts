@@ -104,7 +104,7 @@ export class SsoFlows {
     if (!user || user.isDisabled) {
       const hasVerifiedEmail = identity.verifiedEmail !== undefined;
       this.logger.warn(
-        { subject: identity.subject, hasVerifiedEmail },
+        { issuer: identity.issuer, subject: identity.subject, hasVerifiedEmail },
         'Identity has no active account',
       );
       return { error: 'account_unavailable' };
