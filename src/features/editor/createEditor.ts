@@ -3,7 +3,7 @@ import type { ItemEdit } from '@inkhall/core/protocol/ops';
 import { getAttachedItemIds, isArrowItem } from '@inkhall/core/scene/arrows';
 import { createStore } from 'zustand';
 import { createEmitter } from '../../shared/utils/emitter';
-import { canWriteProject } from './canWriteProject';
+import { canWriteProject } from '../sync/canWriteProject';
 import { revealOffscreenChange } from './commands/revealItems';
 import { buildDetachEdits } from './connectors/connectors';
 import { UndoHistory } from './history/UndoHistory';

@@ -10,7 +10,6 @@ export const PEN_KINDS = ['pen', 'highlighter'] as const;
 export type PenKind = (typeof PEN_KINDS)[number];
 
 export const SHAPE_KINDS = ['rectangle', 'ellipse', 'arrow'] as const;
-export type ShapeKind = (typeof SHAPE_KINDS)[number];
 
 const penStyleSchema = z.object({
   color: z.string(),

@@ -9,7 +9,7 @@ import type { ToolbarProps } from './controls/Toolbar';
 /** The controls along the bottom edge of the canvas. The parent must end above the keyboard. */
 export function EditorControls(toolbarProps: ToolbarProps): ReactElement {
   const { editor } = toolbarProps;
-  const draft = useStore(editor.state, state => state.textDraft);
+  const editedItem = useStore(editor.state, state => state.textDraft?.item);
   useToastOffset(useStore(editor.state, state => state.controlsHeight));
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
@@ -20,7 +20,11 @@ export function EditorControls(toolbarProps: ToolbarProps): ReactElement {
 
   return (
     <View onLayout={handleLayout} style={styles.controls}>
-      {draft ? <KeyboardBar editor={editor} draft={draft} /> : <CanvasControls {...toolbarProps} />}
+      {editedItem ? (
+        <KeyboardBar editor={editor} item={editedItem} />
+      ) : (
+        <CanvasControls {...toolbarProps} />
+      )}
     </View>
   );
 }

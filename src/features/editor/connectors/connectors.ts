@@ -27,7 +27,7 @@ export interface ArrowEnd {
   target?: BoardItem;
 }
 
-export type ArrowEnds = Record<ArrowEndName, ArrowEnd>;
+type ArrowEnds = Record<ArrowEndName, ArrowEnd>;
 
 /** A locked document is a page under markup, where an arrow points at a detail. */
 function isConnectorTarget(item: BoardItem): boolean {

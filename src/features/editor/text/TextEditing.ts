@@ -2,7 +2,7 @@ import { applyPatch } from '@inkhall/core/protocol/applyOp';
 import type { ItemEdit, ItemPatch } from '@inkhall/core/protocol/ops';
 import { getItemText } from '@inkhall/core/text/itemText';
 import type { LostTextReport } from '../../sync/types';
-import { canWriteProject } from '../canWriteProject';
+import { canWriteProject } from '../../sync/canWriteProject';
 import { buildCreateEdit, buildDeleteEdit, buildUpdateEdits } from '../items/itemEdits';
 import { isLockedItem, isSupportedItem } from '../items/itemQueries';
 import type { Editor } from '../types';

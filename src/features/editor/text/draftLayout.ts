@@ -21,7 +21,7 @@ const MAX_TITLE_WIDTH_EM = 18;
 /** In UTF-16 code units. It bounds the layout work for a paste that is far over the limit. */
 const MAX_LAYOUT_TEXT_LENGTH = 2 * MAX_ITEM_TEXT_LENGTH;
 
-export interface DraftLayout {
+interface DraftLayout {
   /** The item as it will be when the draft is committed. */
   item: ItemWithText;
   /** The room for the input, in the item's box coordinates. */

@@ -14,7 +14,7 @@ export interface RigidGroup {
 }
 
 /** Items that are drawn above the tiles while a drag changes them. */
-export interface ItemPreview {
+interface ItemPreview {
   rigidGroup?: RigidGroup;
   /** Drawn again on each pointer move. */
   redrawnItems: KnownItem[];

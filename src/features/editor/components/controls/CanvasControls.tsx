@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { makeStyles } from '../../../../shared/theme/makeStyles';
 import { BackToContentButton } from '../../../canvas/components/BackToContentButton';
 import { ZoomControl } from '../../../canvas/components/ZoomControl';
-import { canWriteProject } from '../../canWriteProject';
+import { canWriteProject } from '../../../sync/canWriteProject';
 import { HistoryButtons } from './HistoryButtons';
 import { Toolbar, type ToolbarProps } from './Toolbar';
 import { ToolPanel } from './ToolPanel';

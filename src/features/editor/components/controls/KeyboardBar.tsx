@@ -1,8 +1,10 @@
 import { MAX_ITEM_TEXT_LENGTH } from '@inkhall/core/protocol/limits';
+import type { ItemWithText } from '@inkhall/core/text/itemText';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { useIsKeyboardVisible } from '../../../../shared/hooks/useIsKeyboardVisible';
 import { makeStyles } from '../../../../shared/theme/makeStyles';
 import { MIN_TOUCH_TARGET } from '../../../../shared/theme/tokens';
@@ -13,7 +15,7 @@ import { Text } from '../../../../shared/ui/Text';
 import { Touchable } from '../../../../shared/ui/Touchable';
 import { getColorPatch, getItemColors } from '../../items/itemColors';
 import { startNextNote } from '../../notes/startNextNote';
-import { countExcessCodePoints, type TextDraft } from '../../text/textDraft';
+import { countExcessCodePoints } from '../../text/textDraft';
 import { NOTE_COLOR_PREFERENCE } from '../../toolPreferences';
 import type { Editor } from '../../types';
 import { ColorSwatches } from '../ColorSwatches';
@@ -32,15 +34,23 @@ function NextNoteButton({ onPress }: { onPress: () => void }): ReactElement {
 }
 
 /** Replaces the toolbar while text is being typed. */
-export function KeyboardBar({ editor, draft }: { editor: Editor; draft: TextDraft }): ReactElement {
+export function KeyboardBar({
+  editor,
+  item,
+}: {
+  editor: Editor;
+  item: ItemWithText;
+}): ReactElement {
   const { t } = useTranslation(['editor', 'common']);
   const styles = useStyles();
   const { left, right, bottom } = useSafeAreaInsets();
   const paddingBottom = useIsKeyboardVisible() ? 0 : bottom;
-  const { item } = draft;
+
   const paletteName = item.type === 'note' ? 'note' : 'ink';
   const itemColor = getItemColors(item)[paletteName];
-  const excessCount = countExcessCodePoints(draft.text);
+  const excessCount = useStore(editor.state, state =>
+    countExcessCodePoints(state.textDraft?.text ?? ''),
+  );
 
   function handleColorSelect(color: string): void {
     editor.textEditing.patchDraftItem(getColorPatch(item, paletteName, color));
