@@ -154,6 +154,19 @@ describe('Send feedback', () => {
     );
   });
 
+  test('logs a failed request without its body', async () => {
+    server.faults.addRule({ kind: 'fail', status: 503, path: '/feedback', count: 1 });
+    fireEvent.press(screen.getByRole('switch', { name: 'Attach app log' }));
+    await enterText(FEEDBACK_LABEL, 'Confidential');
+    await pressButton('Send');
+    await screen.findByText(/^Not sent/);
+
+    const log = await server.store.feedback.findLog((await sendFeedback('Add a timer')).id);
+
+    expect(log).toContain('status 503');
+    expect(log).not.toContain('Confidential');
+  });
+
   test('keeps the text when sending fails', async () => {
     server.faults.addRule({ kind: 'dropRequest', path: '/feedback' });
     await enterText(FEEDBACK_LABEL, 'Add a timer');

@@ -40,24 +40,26 @@ function MemberRow({
   return (
     <View style={styles.row}>
       <Avatar displayName={displayName} color={member.cursorColor} />
-      <View accessible style={styles.labels}>
-        <Text variant="bodyLarge" weight="medium" numberOfLines={2}>
-          {displayName}
-          {isCurrentUser && (
-            <Text variant="bodyLarge" color="foregroundSubtle">{` ${t('share.you')}`}</Text>
-          )}
-        </Text>
-        <Text variant="footnote" color="foregroundSubtle" numberOfLines={2}>
-          {email}
-        </Text>
+      <View style={styles.details}>
+        <View accessible style={styles.labels}>
+          <Text variant="bodyLarge" weight="medium">
+            {displayName}
+            {isCurrentUser && (
+              <Text variant="bodyLarge" color="foregroundSubtle">{` ${t('share.you')}`}</Text>
+            )}
+          </Text>
+          <Text variant="footnote" color="foregroundSubtle">
+            {email}
+          </Text>
+        </View>
+        {canManage && role !== 'owner' ? (
+          <MemberRoleSelect member={{ ...member, role }} />
+        ) : (
+          <Text color="foregroundSubtle" style={styles.role}>
+            {t(`common:roles.${role}`)}
+          </Text>
+        )}
       </View>
-      {canManage && role !== 'owner' ? (
-        <MemberRoleSelect member={{ ...member, role }} />
-      ) : (
-        <Text color="foregroundSubtle" style={styles.role}>
-          {t(`common:roles.${role}`)}
-        </Text>
-      )}
     </View>
   );
 }
@@ -73,6 +75,13 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },
-  labels: { flex: 1, paddingLeft: 12 },
+  details: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  labels: { flexGrow: 1, maxWidth: '100%', paddingLeft: 12 },
   role: { paddingHorizontal: 14 },
 }));

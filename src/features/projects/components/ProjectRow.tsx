@@ -17,7 +17,7 @@ export const PROJECT_ROW_HEIGHT = 100;
 interface ProjectRowProps {
   entry: ProjectListEntry;
   now: Date;
-  /** Lets the row grow past PROJECT_ROW_HEIGHT instead of truncating enlarged text. */
+  /** Gives the name a second line. At the normal size the row is exactly PROJECT_ROW_HEIGHT high. */
   isTextEnlarged: boolean;
   onPress: (entry: ProjectListEntry) => void;
   onLongPress: (entry: ProjectListEntry) => void;
@@ -79,13 +79,8 @@ export const ProjectRow = memo(function ProjectRowContent({
         <Text color="foregroundSubtle" numberOfLines={1}>
           {ownerName}
         </Text>
-        <View style={[styles.statusLine, isTextEnlarged && styles.wrapped]}>
-          <Text
-            variant="footnote"
-            color="foregroundSubtle"
-            numberOfLines={isTextEnlarged ? 2 : 1}
-            style={styles.editedTime}
-          >
+        <View style={styles.statusLine}>
+          <Text variant="footnote" color="foregroundSubtle">
             {editedTime}
           </Text>
           {badgeProps && <Badge {...badgeProps} />}
@@ -108,14 +103,13 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
   },
   pressedRow: { backgroundColor: colors.insetBackground },
   dimmed: { opacity: 0.45 },
-  details: { flex: 1, gap: 1, paddingVertical: spacing.sm },
+  details: { flex: 1, gap: 1, paddingVertical: spacing.xs },
   statusLine: {
     minHeight: 22,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.xs,
   },
-  wrapped: { flexWrap: 'wrap' },
-  editedTime: { flexShrink: 1 },
 }));

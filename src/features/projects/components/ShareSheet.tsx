@@ -1,7 +1,7 @@
 import type { Project } from '@inkhall/core/protocol/projects';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useRootNavigation } from '../../../shared/navigation/routes';
 import { useHasNetwork } from '../../../shared/platform/deviceState';
 import { makeStyles } from '../../../shared/theme/makeStyles';
@@ -57,17 +57,17 @@ export function ShareSheet({ project, isVisible, onClose }: ProjectModalProps): 
           style={styles.banner}
         />
       )}
-      {isOwner && <AddMemberForm form={form} />}
       {members ? (
-        <MemberList members={members} canManage={isOwner && hasNetwork} />
+        <>
+          {isOwner && <AddMemberForm form={form} />}
+          <MemberList members={members} canManage={isOwner && hasNetwork} />
+        </>
       ) : (
-        <ActivityIndicator
-          aria-label={t('common:loading')}
-          aria-hidden={!isLoading}
-          animating={isLoading}
-          color={colors.foregroundSubtle}
-          style={styles.placeholder}
-        />
+        <View style={styles.placeholder}>
+          {isLoading && (
+            <ActivityIndicator aria-label={t('common:loading')} color={colors.foregroundSubtle} />
+          )}
+        </View>
       )}
       {!isOwner && <LeaveProjectRow project={project} onLeft={onClose} />}
     </BottomSheet>
@@ -111,5 +111,5 @@ function LeaveProjectRow({
 
 const useStyles = makeStyles(({ spacing }) => ({
   banner: { marginHorizontal: spacing.md, marginTop: spacing.md },
-  placeholder: { height: 104 },
+  placeholder: { height: 104, justifyContent: 'center' },
 }));

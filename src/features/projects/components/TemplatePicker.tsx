@@ -43,6 +43,8 @@ export function TemplatePicker({ value, onChange }: TemplatePickerProps): ReactE
                 <Text
                   variant="label"
                   weight={isChecked ? 'semiBold' : 'medium'}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
                   style={styles.label}
                 >
                   {label}
