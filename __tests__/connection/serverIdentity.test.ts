@@ -145,6 +145,20 @@ test('follows a rotation to a key that was published while the app was in the ba
   await expect(account.httpClient.get('/projects')).resolves.toMatchObject({ status: 200 });
 });
 
+test('keeps a host pinned after the record has replaced it', async () => {
+  const removeRule = server.faults.addRule({
+    kind: 'overrideCapabilities',
+    overrides: { realtimeUrl: 'wss://live.invalid' },
+  });
+  const { connection, platform } = await startConnectedServices(server);
+  const setPinnedKeys = jest.spyOn(platform.transport, 'setPinnedKeys');
+  removeRule();
+
+  await connection.checkServer();
+
+  expect(setPinnedKeys).not.toHaveBeenCalled();
+});
+
 test('treats the untrusted certificate of a captive portal as offline', async () => {
   const { connection, platform } = await startSignedInServices(server);
   platform.transport = createNodeTransport([]);

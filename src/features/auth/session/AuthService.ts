@@ -59,6 +59,7 @@ export class AuthService {
     if (record?.status === 'signedIn' && connection.isCurrentServer(record.serverId)) {
       this.openSession(record.serverId, record.tokens);
     } else if (record !== null) {
+      // An interrupted Sign out, or a Keychain entry that outlived a reinstall.
       this.endSession(SIGNED_OUT_STATE);
     }
     this.unsubscribeFromConnection = connection.state.subscribe(({ serverConfig }) => {

@@ -14,7 +14,8 @@ import type { PlatformServices } from '../../../shared/platform/types';
 import { generateId } from '../../../shared/utils/generateId';
 import { fetchCapabilityRecord, probeApiOrigins } from '../api/capabilities';
 import { createHttpClient } from '../api/httpClient';
-import { ConnectionError, toConnectionError, type ConnectionFailure } from './ConnectionError';
+import { toConnectionError, type ConnectionFailure } from './ConnectionError';
+import { PinRegistry } from './PinRegistry';
 import { parseServerAddress } from './serverAddress';
 import {
   getApiOrigins,
@@ -57,11 +58,12 @@ export class ConnectionService {
   private readonly unguardedClient = createHttpClient(request =>
     this.dependencies.platform.transport.httpAdapter(request),
   );
-  private activePinsJson: string | null = null;
+  private readonly pinRegistry: PinRegistry;
   private unsubscribeFromDevice?: () => void;
 
   constructor(private readonly dependencies: ConnectionDependencies) {
-    const { preferenceStorage } = dependencies.platform;
+    const { preferenceStorage, transport } = dependencies.platform;
+    this.pinRegistry = new PinRegistry(transport);
     this.storedState = new StoredValue(preferenceStorage, 'connection', connectionStateSchema);
   }
 
@@ -72,9 +74,9 @@ export class ConnectionService {
     const { serverConfig } = restoredState;
     this.state.setState(restoredState);
     if (serverConfig !== null) {
-      await this.applyPins(serverConfig).catch((error: unknown) =>
-        this.recordFailure(serverConfig.id, error),
-      );
+      await this.pinRegistry
+        .pinHosts(serverConfig)
+        .catch((error: unknown) => this.recordFailure(serverConfig.id, error));
     }
     this.unsubscribeFromDevice = deviceState.subscribe(() => this.checkServerWhenActive());
     this.checkServerWhenActive();
@@ -87,11 +89,11 @@ export class ConnectionService {
   /** Trusts the server at `address`, as typed by the user. */
   async connectToServer(address: string): Promise<void> {
     const baseUrl = parseServerAddress(address);
-    await this.applyPins(null);
+    await this.pinRegistry.removePins();
     const unpinnedRecord = await fetchCapabilityRecord(this.unguardedClient, baseUrl);
     const identity = { id: generateId(), baseUrl, addedAt: new Date().toISOString() };
     const serverConfig = await this.fetchPinnedConfig({ ...unpinnedRecord, ...identity });
-    await this.applyPins(serverConfig);
+    await this.pinRegistry.pinHosts(serverConfig);
     await this.storedState.writeValue({ serverConfig, blockReason: null });
     this.state.setState({ serverConfig, blockReason: null });
   }
@@ -104,7 +106,7 @@ export class ConnectionService {
       if (!this.isCurrentServer(serverConfig.id)) {
         return;
       }
-      await this.applyPins(serverConfig);
+      await this.pinRegistry.pinHosts(serverConfig);
       if (this.state.getState().blockReason === 'pinMismatch') {
         await probeApiOrigins(this.unguardedClient, serverConfig);
       }
@@ -172,29 +174,9 @@ export class ConnectionService {
 
   private async fetchPinnedConfig(serverConfig: ServerConfig): Promise<ServerConfig> {
     const { id, baseUrl, addedAt } = serverConfig;
-    await this.applyPins(serverConfig);
-    return {
-      ...(await fetchCapabilityRecord(this.unguardedClient, baseUrl)),
-      id,
-      baseUrl,
-      addedAt,
-    };
-  }
-
-  /** Skips an unchanged list, because new pins close every pooled connection. */
-  private async applyPins(serverConfig: ServerConfig | null): Promise<void> {
-    const pinnedKeysByHostname = serverConfig === null ? {} : getPinnedKeysByHostname(serverConfig);
-    const pinsJson = JSON.stringify(pinnedKeysByHostname);
-    if (pinsJson === this.activePinsJson) {
-      return;
-    }
-    try {
-      this.activePinsJson = null;
-      await this.dependencies.platform.transport.setPinnedKeys(pinnedKeysByHostname);
-      this.activePinsJson = pinsJson;
-    } catch (error) {
-      throw new ConnectionError('pinningUnavailable', `setPinnedKeys failed: ${String(error)}`);
-    }
+    await this.pinRegistry.pinHosts(serverConfig);
+    const record = await fetchCapabilityRecord(this.unguardedClient, baseUrl);
+    return { ...record, id, baseUrl, addedAt };
   }
 
   private recordFailure(serverId: string, error: unknown): void {
