@@ -79,9 +79,10 @@ test.each([
 test.each([
   ['a picture', { mimeType: 'image/png' }],
   ['a single page', { pageNumber: 2 }],
-])('%s fills its box with no card', (_description, content) => {
+])('%s fills its box inside a hairline border', (_description, content) => {
   expect(drawTestItems([buildCard(content)], { getImageUri })).toMatchObject([
     { kind: 'image', width: 160, height: 192 },
+    { paint: { color: THEME_COLORS.light.divider } },
   ]);
 });
 

@@ -1,9 +1,8 @@
 import { THEME_COLORS, type ThemeColors } from '../design/themeColors';
 import type { Bounds } from '../geometry/types';
 import type { Path } from './Path';
+import { getCellRange, GRID_SIZE } from './surfaceGrid';
 import type { DrawCommand, DrawOptions, Paint, PathCommand, Surface } from './types';
-
-const GRID_CELL_COUNT = 64;
 
 interface Batch {
   commandIndex: number;
@@ -19,7 +18,7 @@ export class Drawing {
   readonly colors: ThemeColors;
   private readonly batchesByPaint = new Map<string, Batch[]>();
   /** For each cell of a grid over the surface, the index of the topmost command that touches it. */
-  private readonly topCommandIndexes = new Int32Array(GRID_CELL_COUNT * GRID_CELL_COUNT);
+  private readonly topCommandIndexes = new Int32Array(GRID_SIZE * GRID_SIZE);
 
   constructor(
     readonly surface: Surface,
@@ -29,7 +28,7 @@ export class Drawing {
   }
 
   addPath(path: Path, paint: Paint): void {
-    const cells = this.getCellRange(path, (paint.strokeWidth ?? 0) / 2);
+    const cells = getCellRange(this.surface, path, (paint.strokeWidth ?? 0) / 2);
     if (!cells) {
       return;
     }
@@ -48,7 +47,7 @@ export class Drawing {
 
   /** Adds a command that is never merged. `bounds` are in surface coordinates. */
   addCommand(command: DrawCommand, bounds: Bounds): void {
-    const cells = this.getCellRange(bounds, 0);
+    const cells = getCellRange(this.surface, bounds, 0);
     if (cells) {
       this.markCells(cells, this.commands.length);
       this.commands.push(command);
@@ -65,22 +64,11 @@ export class Drawing {
     return batches;
   }
 
-  /** Returns inclusive column and row ranges, or null when `bounds` are outside the surface. */
-  private getCellRange(bounds: Bounds, margin: number): Bounds | null {
-    const cellWidth = this.surface.width / GRID_CELL_COUNT;
-    const cellHeight = this.surface.height / GRID_CELL_COUNT;
-    const minX = Math.max(Math.floor((bounds.minX - margin) / cellWidth), 0);
-    const minY = Math.max(Math.floor((bounds.minY - margin) / cellHeight), 0);
-    const maxX = Math.min(Math.floor((bounds.maxX + margin) / cellWidth), GRID_CELL_COUNT - 1);
-    const maxY = Math.min(Math.floor((bounds.maxY + margin) / cellHeight), GRID_CELL_COUNT - 1);
-    return minX <= maxX && minY <= maxY ? { minX, minY, maxX, maxY } : null;
-  }
-
   private getTopCommandIndex(cells: Bounds): number {
     let topIndex = 0;
     for (let row = cells.minY; row <= cells.maxY; row++) {
       for (let column = cells.minX; column <= cells.maxX; column++) {
-        topIndex = Math.max(topIndex, this.topCommandIndexes[row * GRID_CELL_COUNT + column] ?? 0);
+        topIndex = Math.max(topIndex, this.topCommandIndexes[row * GRID_SIZE + column] ?? 0);
       }
     }
     return topIndex;
@@ -88,7 +76,7 @@ export class Drawing {
 
   private markCells(cells: Bounds, commandIndex: number): void {
     for (let row = cells.minY; row <= cells.maxY; row++) {
-      const rowStart = row * GRID_CELL_COUNT;
+      const rowStart = row * GRID_SIZE;
       this.topCommandIndexes.fill(commandIndex, rowStart + cells.minX, rowStart + cells.maxX + 1);
     }
   }

@@ -174,8 +174,13 @@ export function drawDocument(drawing: Drawing, item: DocumentItem): void {
   const { uploadState, mimeType, pageNumber } = item.content;
   const isPicture = getDocumentKind(mimeType) === 'image' || typeof pageNumber === 'number';
   const box = { x: 0, y: 0, width: item.w, height: item.h };
-  const isDrawn = isPicture && uploadState === 'done' && drawImage(drawing, projection, item, box);
-  if (!isDrawn) {
+  if (isPicture && uploadState === 'done' && drawImage(drawing, projection, item, box)) {
+    // A white page would have no edge on a frame.
+    drawing.addPath(buildRectanglePath(projection, box), {
+      color: drawing.colors.divider,
+      strokeWidth: HAIRLINE_WIDTH,
+    });
+  } else {
     drawCard(drawing, projection, item);
   }
 }

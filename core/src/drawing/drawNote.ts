@@ -13,7 +13,7 @@ const SHADOW_COLOR = '#10182818';
 /** In points. */
 const MIN_VISIBLE_SHADOW_OFFSET = 0.5;
 // In world units on a note of the default size.
-const CORNER_RADIUS = 3;
+export const NOTE_CORNER_RADIUS = 3;
 const AUTHOR_LINE = { fontSize: 11.5, height: 15, bottom: 8 };
 
 function drawAuthor(drawing: Drawing, projection: BoxProjection, note: NoteItem): void {
@@ -37,7 +37,9 @@ export function drawNote(drawing: Drawing, note: NoteItem): void {
   const scale = getNoteScale(note);
   const drawSheet = (y: number, color: string): void => {
     const rectangle = { x: 0, y, width: note.w, height: note.h };
-    drawing.addPath(buildRectanglePath(projection, rectangle, CORNER_RADIUS * scale), { color });
+    drawing.addPath(buildRectanglePath(projection, rectangle, NOTE_CORNER_RADIUS * scale), {
+      color,
+    });
   };
   if (NOTE_SHADOW_OFFSET * scale * projection.zoom >= MIN_VISIBLE_SHADOW_OFFSET) {
     drawSheet(NOTE_SHADOW_OFFSET * scale, SHADOW_COLOR);

@@ -1,7 +1,7 @@
 import { getBoxCenter } from '../geometry/boxes';
 import { getSplineCurve } from '../geometry/curves';
 import { getDistance, interpolatePoint } from '../geometry/points';
-import type { Point, Size } from '../geometry/types';
+import type { Box, Point, Size } from '../geometry/types';
 import type { StrokeItem, StrokePoint } from '../protocol/boardItems';
 import { getContentTransform } from '../scene/contentPoints';
 import type { Drawing } from './Drawing';
@@ -12,10 +12,11 @@ import { BoxProjection } from './surfaces';
 import type { Paint, Surface } from './types';
 
 // All in points on screen.
-const MIN_LINE_WIDTH = 0.4;
+/** Under one pixel at three pixels a point, which Android draws without computing an outline. */
+const MIN_LINE_WIDTH = 0.3;
 const LINE_WIDTH_STEP = 0.05;
 const MIN_OUTLINE_WIDTH = 3;
-const MAX_MARK_SIZE = 3;
+const MAX_MARK_THICKNESS = 2;
 const MIN_POINT_SPACING = 1;
 const MIN_CURVE_LENGTH = 3;
 /** Not every renderer draws the caps of a line of zero length. */
@@ -84,6 +85,13 @@ function buildCenterLinePath(points: Point[], lineWidth: number, surface: Surfac
   return path;
 }
 
+/** Returns a line along the longer axis of `box`, which needs none of the stroke's points. */
+function buildMarkPath({ w, h }: Box, projection: BoxProjection): Path {
+  const start = w >= h ? projection.projectPoint(0, h / 2) : projection.projectPoint(w / 2, 0);
+  const end = w >= h ? projection.projectPoint(w, h / 2) : projection.projectPoint(w / 2, h);
+  return new Path().moveTo({ x: start.x - DOT_LENGTH, y: start.y }).lineTo(end);
+}
+
 function buildOutlinePath(stroke: StrokeGeometry, projection: BoxProjection): Path {
   const points = getStrokeOutline(stroke).map(({ x, y }) => projection.projectPoint(x, y));
   const path = new Path();
@@ -98,7 +106,7 @@ function buildOutlinePath(stroke: StrokeGeometry, projection: BoxProjection): Pa
 }
 
 /**
- * Returns the stroke in as much detail as its size on screen shows: a short mark, a smooth line,
+ * Returns the stroke in as much detail as its size on screen shows: a straight mark, a smooth line,
  * or a filled outline that follows the pressure, which has no `strokeWidth`.
  */
 export function buildStrokePath(
@@ -111,11 +119,12 @@ export function buildStrokePath(
     return { path: buildOutlinePath(stroke, projection) };
   }
   const isMark =
-    strokeWidth === MIN_LINE_WIDTH && (stroke.w + stroke.h) * surface.zoom < MAX_MARK_SIZE;
-  const points = isMark
-    ? [projection.projectPoint(0, stroke.h), projection.projectPoint(stroke.w, 0)]
-    : projectStrokePoints(stroke, projection);
-  return { path: buildCenterLinePath(points, strokeWidth, surface), strokeWidth };
+    stroke.content.width * surface.zoom <= MIN_LINE_WIDTH &&
+    Math.min(stroke.w, stroke.h) * surface.zoom < MAX_MARK_THICKNESS;
+  const path = isMark
+    ? buildMarkPath(stroke, projection)
+    : buildCenterLinePath(projectStrokePoints(stroke, projection), strokeWidth, surface);
+  return { path, strokeWidth };
 }
 
 export function drawStroke(drawing: Drawing, stroke: StrokeItem): void {

@@ -1,13 +1,14 @@
 import { expandBounds, getPointsBounds } from '../geometry/bounds';
 import { getItemText, getItemTextArea, layoutItemText, type ItemWithText } from '../text/itemText';
-import type { TextLayout } from '../text/textLayout';
+import { estimateWrappedText, type TextLayout } from '../text/textLayout';
 import type { Drawing } from './Drawing';
 import { getItemTextColor } from './itemColors';
 import { Path } from './Path';
 import type { BoxProjection } from './surfaces';
 
-/** Font sizes in points. Smaller text is drawn as grey bars, and then not at all. */
+// In points. As text shrinks it becomes grey bars, then bars of estimated lengths, then nothing.
 export const MIN_READABLE_FONT_SIZE = 5;
+const MIN_MEASURED_FONT_SIZE = 3.5;
 const MIN_VISIBLE_FONT_SIZE = 1.5;
 
 const BAR_COLOR = '#6B748299';
@@ -16,11 +17,6 @@ const BAR_THICKNESS_EM = 0.45;
 const BAR_THICKNESS_STEP = 0.5;
 /** From the middle of a line to its baseline: half of Inter's ascent minus its descent. */
 const BASELINE_OFFSET_EM = 0.364;
-
-function drawTextBars(drawing: Drawing, bars: Path, fontSize: number): void {
-  const stepCount = Math.ceil((fontSize * BAR_THICKNESS_EM) / BAR_THICKNESS_STEP);
-  drawing.addPath(bars, { color: BAR_COLOR, strokeWidth: stepCount * BAR_THICKNESS_STEP });
-}
 
 export function drawTextLayout(
   drawing: Drawing,
@@ -52,26 +48,27 @@ export function drawTextLayout(
       );
     }
   });
-  drawTextBars(drawing, bars, fontSize);
+  const stepCount = Math.ceil((fontSize * BAR_THICKNESS_EM) / BAR_THICKNESS_STEP);
+  drawing.addPath(bars, { color: BAR_COLOR, strokeWidth: stepCount * BAR_THICKNESS_STEP });
 }
 
-/** Draws the text, label or title of `item`. Text that is too small to see is not even laid out. */
+/** Draws the text, label or title of `item`. */
 export function drawItemText(
   drawing: Drawing,
   projection: BoxProjection,
   item: ItemWithText,
 ): void {
-  if (getItemText(item) === '' || item.id === drawing.options.editedItemId) {
+  const text = getItemText(item);
+  if (text === '' || item.id === drawing.options.editedItemId) {
     return;
   }
-  const maxFontSize = getItemTextArea(item).maxFontSize * projection.zoom;
-  if (maxFontSize >= MIN_VISIBLE_FONT_SIZE) {
-    const color = getItemTextColor(item, drawing.options);
-    drawTextLayout(drawing, projection, layoutItemText(item), color);
-  } else if (item.type === 'text') {
-    const bar = new Path()
-      .moveTo(projection.projectPoint(0, item.h / 2))
-      .lineTo(projection.projectPoint(item.w, item.h / 2));
-    drawTextBars(drawing, bar, maxFontSize);
+  const area = getItemTextArea(item);
+  // A text item has nothing else to show, so it is drawn at any size.
+  if (area.maxFontSize * projection.zoom < MIN_VISIBLE_FONT_SIZE && item.type !== 'text') {
+    return;
   }
+  const estimate = estimateWrappedText(text, area);
+  const layout =
+    estimate.fontSize * projection.zoom < MIN_MEASURED_FONT_SIZE ? estimate : layoutItemText(item);
+  drawTextLayout(drawing, projection, layout, getItemTextColor(item, drawing.options));
 }

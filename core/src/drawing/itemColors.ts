@@ -1,6 +1,5 @@
 import { DARK_INK_COLORS, INK_COLORS, NOTE_TEXT_COLOR } from '../design/palettes';
 import { THEME_COLORS, type ColorScheme } from '../design/themeColors';
-import { getPointsBounds } from '../geometry/bounds';
 import { getBoxCenter, isPointInBox } from '../geometry/boxes';
 import type { Point } from '../geometry/types';
 import type { BoardItem, NoteItem, ShapeItem } from '../protocol/boardItems';
@@ -24,9 +23,13 @@ function parseColor(color: StoredColor, defaultColor: string): string {
   return color && COLOR_PATTERN.test(color) ? color : defaultColor;
 }
 
+export function isOpaqueColor(color: string): boolean {
+  return OPAQUE_COLOR_PATTERN.test(color);
+}
+
 /** Returns null for a colour that is not opaque `#RRGGBB`. */
 function getColorTone(color: string): ColorScheme | null {
-  if (!OPAQUE_COLOR_PATTERN.test(color)) {
+  if (!isOpaqueColor(color)) {
     return null;
   }
   const getChannel = (index: number): number => parseInt(color.slice(index, index + 2), 16);
@@ -64,9 +67,10 @@ export function isLightInDarkScheme(item: BoardItem): boolean {
 export function getInkColor(color: StoredColor, center: Point, options: ColorOptions): string {
   const isOnDarkCanvas =
     options.colorScheme === 'dark' &&
-    !options.scene
-      .findItemsInBounds(getPointsBounds([center]))
-      .some(item => isLightInDarkScheme(item) && isPointInBox(center, item));
+    !options.scene.hasItemAtPoint(
+      center,
+      item => isLightInDarkScheme(item) && isPointInBox(center, item),
+    );
   return getThemedInkColor(color, isOnDarkCanvas ? 'dark' : 'light');
 }
 

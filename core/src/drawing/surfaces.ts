@@ -28,6 +28,15 @@ export function toSurfacePoint(worldPoint: Point, { origin, zoom }: Surface): Po
   return { x: (worldPoint.x - origin.x) * zoom, y: (worldPoint.y - origin.y) * zoom };
 }
 
+export function toSurfaceBounds(worldBounds: Bounds, { origin, zoom }: Surface): Bounds {
+  return {
+    minX: (worldBounds.minX - origin.x) * zoom,
+    minY: (worldBounds.minY - origin.y) * zoom,
+    maxX: (worldBounds.maxX - origin.x) * zoom,
+    maxY: (worldBounds.maxY - origin.y) * zoom,
+  };
+}
+
 /** Converts from the coordinates of one box to those of a surface. */
 export class BoxProjection {
   readonly zoom: number;

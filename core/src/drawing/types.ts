@@ -63,7 +63,7 @@ export interface DrawLabels {
 
 export interface DrawOptions {
   /** Finds the items that arrows attach to, and those under ink. */
-  scene: Pick<Scene, 'getItem' | 'findItemsInBounds'>;
+  scene: Pick<Scene, 'getItem' | 'findItemsInBounds' | 'hasItemAtPoint'>;
   colorScheme: ColorScheme;
   labels: DrawLabels;
   /** Returns an image of `item` to draw `width` points wide, or null for its type icon. */

@@ -1,7 +1,7 @@
 import RBush from 'rbush';
-import { getBoundsCenter } from '../geometry/bounds';
+import { getBoundsCenter, isPointInBounds } from '../geometry/bounds';
 import { getBoxBounds, getBoxCorners, isPointInBox } from '../geometry/boxes';
-import type { Bounds } from '../geometry/types';
+import type { Bounds, Point } from '../geometry/types';
 import { classifyItem, type BoardItem, type FrameItem } from '../protocol/boardItems';
 import type { CanvasItem } from '../protocol/items';
 import { getAttachedItemIds, isArrowItem, type ArrowItem } from './arrows';
@@ -11,6 +11,25 @@ import { comparePaintOrder } from './paintOrder';
 /** An item with the bounds under which the R-tree holds it. */
 export interface SceneEntry extends Bounds {
   item: BoardItem;
+}
+
+/** A node of the tree as `RBush.toJSON` exports it. */
+interface TreeNode extends Bounds {
+  children: (TreeNode | SceneEntry)[];
+}
+
+type ItemPredicate = (item: BoardItem) => boolean;
+
+function hasMatchAtPoint(
+  node: TreeNode | SceneEntry,
+  point: Point,
+  isMatch: ItemPredicate,
+): boolean {
+  return 'item' in node
+    ? isMatch(node.item)
+    : node.children.some(
+        child => isPointInBounds(point, child) && hasMatchAtPoint(child, point, isMatch),
+      );
 }
 
 function comparePresentationOrder(first: FrameItem, second: FrameItem): number {
@@ -74,13 +93,17 @@ export class Scene {
     if (this.itemsById.size === 0) {
       return null;
     }
-    // `toJSON` returns the root node, which RBush's types leave untyped.
-    const { minX, minY, maxX, maxY } = this.tree.toJSON() as Bounds;
+    const { minX, minY, maxX, maxY } = this.getRootNode();
     return { minX, minY, maxX, maxY };
   }
 
   hasItemsInBounds(bounds: Bounds): boolean {
     return this.tree.collides(bounds);
+  }
+
+  /** Tests the items whose bounds contain `point`. Unlike a search, it stops at the first match. */
+  hasItemAtPoint(point: Point, isMatch: ItemPredicate): boolean {
+    return hasMatchAtPoint(this.getRootNode(), point, isMatch);
   }
 
   findEntriesInBounds(bounds: Bounds): SceneEntry[] {
@@ -113,6 +136,11 @@ export class Scene {
 
   getAttachedArrows(itemId: string): ArrowItem[] {
     return Array.from(this.arrowsByTargetId.get(itemId) ?? []);
+  }
+
+  private getRootNode(): TreeNode {
+    // RBush's types declare the result as `any`.
+    return this.tree.toJSON() as TreeNode;
   }
 
   private addItem(item: BoardItem): void {

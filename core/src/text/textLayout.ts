@@ -21,12 +21,17 @@ export interface TextArea extends Rectangle {
   shouldAvoidWordBreaks?: boolean;
 }
 
+type SizedLines = Pick<TextLayout, 'lines' | 'fontSize'>;
+
 /** Upper bounds of each font's widths, relative to the measured Inter Medium. */
 const WIDTH_RATIOS: Record<FontFamily, number> = {
   'Inter-Regular': 1,
   'Inter-Medium': 1,
   'Inter-SemiBold': 1.03,
 };
+/** Includes the room that is left at the ends of lines. */
+const AVERAGE_CHARACTER_WIDTH_EM = 0.6;
+const AVERAGE_LINE_FILL_RATIO = 0.85;
 const FONT_SHRINK_RATIO = 0.92;
 const MAX_SHRINK_STEP_COUNT = 120;
 const MAX_WORD_SHRINK_STEP_COUNT = 6;
@@ -41,6 +46,10 @@ function getMaxWidthEm(area: TextArea, shrinkStepCount: number): number {
   return area.width / getFontSize(area, shrinkStepCount) + FIT_TOLERANCE_EM;
 }
 
+function getMaxLineCount(area: TextArea, fontSize: number): number {
+  return Math.floor((area.height / fontSize + FIT_TOLERANCE_EM) / area.lineHeightRatio);
+}
+
 function countWordShrinkSteps(words: Word[], area: TextArea): number {
   const longestWordEm = words.reduce((widthEm, word) => Math.max(widthEm, word.widthEm), 0);
   for (let stepCount = 0; stepCount <= MAX_WORD_SHRINK_STEP_COUNT; stepCount++) {
@@ -51,12 +60,12 @@ function countWordShrinkSteps(words: Word[], area: TextArea): number {
   return 0;
 }
 
-function findFittingLines(words: Word[], area: TextArea): Pick<TextLayout, 'lines' | 'fontSize'> {
+function findFittingLines(words: Word[], area: TextArea): SizedLines {
   const firstStepCount = area.shouldAvoidWordBreaks ? countWordShrinkSteps(words, area) : 0;
   for (let stepCount = firstStepCount; stepCount <= MAX_SHRINK_STEP_COUNT; stepCount++) {
     const fontSize = getFontSize(area, stepCount);
     const maxWidthEm = getMaxWidthEm(area, stepCount);
-    const maxLineCount = (area.height / fontSize + FIT_TOLERANCE_EM) / area.lineHeightRatio;
+    const maxLineCount = getMaxLineCount(area, fontSize);
     const lines = wrapWords(words, maxWidthEm, maxLineCount);
     if (lines.length <= maxLineCount && lines.every(line => line.widthEm <= maxWidthEm)) {
       return { lines, fontSize };
@@ -65,24 +74,39 @@ function findFittingLines(words: Word[], area: TextArea): Pick<TextLayout, 'line
   return { lines: [], fontSize: area.maxFontSize };
 }
 
-/** Wraps `text` at the largest font size at which it fits. An area with no room gets no lines. */
-export function layoutWrappedText(text: string, area: TextArea): TextLayout {
+function positionLines(area: TextArea, { lines, fontSize }: SizedLines): TextLayout {
   const { x, width, textAlign } = area;
-  const { lines, fontSize } = findFittingLines(splitWords(text), area);
   const lineHeight = fontSize * area.lineHeightRatio;
   const height = lines.length * lineHeight;
   const y = textAlign === 'center' ? area.y + (area.height - height) / 2 : area.y;
-  return {
-    x,
-    y,
-    width,
-    height,
-    lines,
-    fontFamily: 'Inter-Medium',
-    fontSize,
-    lineHeight,
-    textAlign,
-  };
+  const fontFamily = 'Inter-Medium';
+  return { x, y, width, height, lines, fontFamily, fontSize, lineHeight, textAlign };
+}
+
+/** Wraps `text` at the largest font size at which it fits. An area with no room gets no lines. */
+export function layoutWrappedText(text: string, area: TextArea): TextLayout {
+  return positionLines(area, findFittingLines(splitWords(text), area));
+}
+
+/** Approximates `layoutWrappedText` from the length of `text`. Only the widths of its lines are meaningful. */
+export function estimateWrappedText(text: string, area: TextArea): TextLayout {
+  const { width, height, maxFontSize, lineHeightRatio } = area;
+  const totalWidthEm = text.length * AVERAGE_CHARACTER_WIDTH_EM;
+  const fillingFontSize = Math.sqrt((width * height) / totalWidthEm / lineHeightRatio);
+  const fontSize = Math.min(maxFontSize, fillingFontSize, height / lineHeightRatio);
+  const lineWidthEm = width / fontSize;
+  const lineCount = Math.min(
+    Math.ceil(totalWidthEm / lineWidthEm),
+    getMaxLineCount(area, fontSize),
+  );
+  const lines = Array.from({ length: lineCount }, (_, lineIndex) => ({
+    text,
+    widthEm: Math.min(
+      lineWidthEm * AVERAGE_LINE_FILL_RATIO,
+      totalWidthEm - lineIndex * lineWidthEm,
+    ),
+  }));
+  return positionLines(area, { lines, fontSize });
 }
 
 /** Lays `text` out as one truncated line that is centred vertically in `area`. */

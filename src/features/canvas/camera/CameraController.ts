@@ -14,7 +14,7 @@ import type { CameraChange, CanvasState, FitOptions } from '../types';
 import { animateCamera, type CameraChannel } from '../worklets/cameraDriver';
 
 export const CAMERA_ANIMATION_MS = 350;
-/** The camera is at rest once it has not moved for this long. */
+/** The camera is at rest once it is released and has not moved for this long. */
 export const CAMERA_SETTLE_MS = 100;
 
 /** The JavaScript thread's side of the camera, which gestures and animations move on the UI thread. */
@@ -24,7 +24,7 @@ export class CameraController {
   private camera: Camera;
   private commandId = 0;
   private isMotionReduced = false;
-  private readonly scheduleSettling = debounce(() => this.settleCamera(), CAMERA_SETTLE_MS);
+  private readonly scheduleSettling = debounce(() => this.settleIfReleased(), CAMERA_SETTLE_MS);
 
   constructor(private readonly state: StoreApi<CanvasState>) {
     this.camera = state.getState().settledCamera;
@@ -33,6 +33,7 @@ export class CameraController {
       sizeValue: makeMutable(this.getSize()),
       commandId: makeMutable(this.commandId),
       animationId: makeMutable(0),
+      isHeld: makeMutable(false),
       onCameraReport: ({ commandId, ...change }) => {
         if (commandId === this.commandId) {
           this.applyChange(change);
@@ -99,6 +100,14 @@ export class CameraController {
   dispose(): void {
     this.commandId += 1;
     this.settleCamera();
+  }
+
+  private settleIfReleased(): void {
+    if (this.channel.isHeld.get()) {
+      this.scheduleSettling();
+    } else {
+      this.settleCamera();
+    }
   }
 
   private applyChange(change: CameraChange): void {

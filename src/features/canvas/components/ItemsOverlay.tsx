@@ -34,6 +34,7 @@ function overrideItems(
   return {
     getItem: itemId => itemsById.get(itemId) ?? itemSource.getItem(itemId),
     findItemsInBounds: bounds => scene.findItemsInBounds(bounds),
+    hasItemAtPoint: (point, isMatch) => scene.hasItemAtPoint(point, isMatch),
   };
 }
 

@@ -39,7 +39,7 @@ export class SceneRenderer {
       options &&
         (surface => {
           const { hiddenItemIds, editedItemId } = this.state.getState();
-          return buildTile(surface, { ...options, editedItemId }, hiddenItemIds);
+          return buildTile(surface, this.scene, { ...options, editedItemId }, hiddenItemIds);
         }),
     );
   }

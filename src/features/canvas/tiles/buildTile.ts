@@ -1,46 +1,68 @@
 import { drawBackground, drawDotGrid } from '@inkhall/core/drawing/drawBackground';
 import { Drawing } from '@inkhall/core/drawing/Drawing';
 import { drawItem } from '@inkhall/core/drawing/drawItems';
+import { OcclusionGrid } from '@inkhall/core/drawing/OcclusionGrid';
 import { getSurfaceBounds } from '@inkhall/core/drawing/surfaces';
 import type { DrawCommand, DrawOptions, Surface } from '@inkhall/core/drawing/types';
 import type { BoardItem } from '@inkhall/core/protocol/boardItems';
 import { comparePaintOrder } from '@inkhall/core/scene/paintOrder';
-import { partition } from 'es-toolkit';
+import type { Scene, SceneEntry } from '@inkhall/core/scene/Scene';
+import { chunk, partition } from 'es-toolkit';
 
 /** Work that its caller may pause at each `yield`, so that no frame has to do all of it. */
 export type PausableTask<Result> = Generator<void, Result, void>;
 
 const MAX_SORT_LENGTH = 1000;
+const OCCLUSION_STEP_LENGTH = 16;
+
+function compareEntries(first: SceneEntry, second: SceneEntry): number {
+  return comparePaintOrder(first.item, second.item);
+}
 
 /** A quicksort that can pause between partitions. */
-function* sortInPaintOrder(items: BoardItem[]): PausableTask<BoardItem[]> {
+function* sortInPaintOrder(entries: SceneEntry[]): PausableTask<SceneEntry[]> {
   yield;
-  const pivot = items[Math.floor(items.length / 2)];
-  if (!pivot || items.length <= MAX_SORT_LENGTH) {
-    return items.sort(comparePaintOrder);
+  const pivot = entries[Math.floor(entries.length / 2)];
+  if (!pivot || entries.length <= MAX_SORT_LENGTH) {
+    return entries.sort(compareEntries);
   }
-  const [lowerItems, higherItems] = partition(
-    items.filter(item => item !== pivot),
-    item => comparePaintOrder(item, pivot) < 0,
+  const [lowerEntries, higherEntries] = partition(
+    entries.filter(entry => entry !== pivot),
+    entry => compareEntries(entry, pivot) < 0,
   );
-  const sortedLowerItems = yield* sortInPaintOrder(lowerItems);
-  return sortedLowerItems.concat(pivot, yield* sortInPaintOrder(higherItems));
+  const sortedLowerEntries = yield* sortInPaintOrder(lowerEntries);
+  return sortedLowerEntries.concat(pivot, yield* sortInPaintOrder(higherEntries));
+}
+
+/** Returns, in paint order, the items of `entries` that are not covered by others. */
+function* findVisibleItems(entries: SceneEntry[], surface: Surface): PausableTask<BoardItem[]> {
+  const occlusionGrid = new OcclusionGrid(surface);
+  const topDownEntries = (yield* sortInPaintOrder(entries)).reverse();
+  const visibleItems: BoardItem[] = [];
+  for (const stepEntries of chunk(topDownEntries, OCCLUSION_STEP_LENGTH)) {
+    visibleItems.push(
+      ...stepEntries.filter(entry => occlusionGrid.addEntry(entry)).map(entry => entry.item),
+    );
+    yield;
+  }
+  return visibleItems.reverse();
 }
 
 export function* buildTile(
   surface: Surface,
+  scene: Scene,
   options: DrawOptions,
   hiddenItemIds: ReadonlySet<string>,
 ): PausableTask<DrawCommand[]> {
   const drawing = new Drawing(surface, options);
   drawBackground(drawing);
   drawDotGrid(drawing);
-  const items = yield* sortInPaintOrder(options.scene.findItemsInBounds(getSurfaceBounds(surface)));
-  for (const item of items) {
-    if (!hiddenItemIds.has(item.id)) {
-      drawItem(drawing, item);
-      yield;
-    }
+  const entries = scene
+    .findEntriesInBounds(getSurfaceBounds(surface))
+    .filter(entry => !hiddenItemIds.has(entry.item.id));
+  for (const item of yield* findVisibleItems(entries, surface)) {
+    drawItem(drawing, item);
+    yield;
   }
   return drawing.commands;
 }

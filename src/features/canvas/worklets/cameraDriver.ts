@@ -16,6 +16,8 @@ export interface CameraChannel {
   sizeValue: SharedValue<Size>;
   commandId: SharedValue<number>;
   animationId: SharedValue<number>;
+  /** Whether fingers are panning or pinching, even if they rest. */
+  isHeld: SharedValue<boolean>;
   onCameraReport: (report: CameraReport) => void;
 }
 

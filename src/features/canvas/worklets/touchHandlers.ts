@@ -65,6 +65,7 @@ function commitGesture(channel: TouchChannel, gesture: Gesture): void {
   'worklet';
   const previousGesture = channel.gestureValue.get();
   channel.gestureValue.set(gesture);
+  channel.camera.isHeld.set(gesture.mode === 'pan' || gesture.touches.length > 1);
   if (previousGesture.mode !== 'tool') {
     if (gesture.mode === 'tool') {
       sendPointerSignal(channel, 'down', gesture);
