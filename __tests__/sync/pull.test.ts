@@ -77,6 +77,19 @@ test('pulls when a pong reports a revision above the cursor', async () => {
   expect(requestSpy.mock.calls).toMatchObject([[{ params: { since: 3 } }]]);
 });
 
+test('catches up when a recovered pull replaces a silent socket', async () => {
+  const { session, account } = await openTestSession();
+  jest.spyOn(account.httpClient, 'request').mockRejectedValueOnce(new Error('Timeout'));
+  jest.advanceTimersByTime(9_900);
+  session.retrySync();
+  await waitForState(session, { syncStatus: 'offline' });
+
+  jest.advanceTimersByTime(500);
+  await waitUntilSynced(session);
+
+  expect(session.state.getState().isRealtimeConnected).toBe(false);
+});
+
 test('applies a contiguous socket message without a request', async () => {
   const { session, remote, note } = await openSyncedProject();
   const requestCount = remote.countRequests('items');

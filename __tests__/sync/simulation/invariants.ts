@@ -85,7 +85,9 @@ export function findOverwrittenItems(outcome: SimulationOutcome) {
     );
   };
   return outcome.serverItems
-    .filter(item => getDeletingPhones(outcome, item.id).length === 0)
+    .filter(
+      ({ id }) => getDeletingPhones(outcome, id).length === 0 && !isItemRolledBack(outcome, id),
+    )
     .filter(item => !outcome.phones.every(phone => hasAllEdits(item, phone)));
 }
 

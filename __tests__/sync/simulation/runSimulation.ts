@@ -96,9 +96,10 @@ async function collectPhoneOutcome(phone: SimulatedPhone) {
   };
 }
 
-/** Runs 3 to 5 phones through random edits and faults. Every third seed includes restores. Requires fake timers. */
+/** Runs 3 to 5 phones through random edits and faults. Every third seed includes restores. */
 export async function runSimulation(seed: number) {
-  seedrandom(String(seed), { global: true });
+  jest.useFakeTimers({ now: 0 });
+  seedrandom(`seed ${seed}`, { global: true });
   const server = new SimulatedServer();
   const network = new SimulatedNetwork(server);
   await server.createProject();
@@ -115,7 +116,7 @@ export async function runSimulation(seed: number) {
   await waitUntilQuiet(server, network, phones);
 
   const phoneOutcomes = await Promise.all(phones.map(collectPhoneOutcome));
-  jest.clearAllTimers();
+  jest.useRealTimers();
   for (const [index, disk] of disks.entries()) {
     disk.setFull(false);
     await removeAccountData(await disk.openDatabase(), USERS[index].id);

@@ -28,7 +28,6 @@ const INVARIANTS = {
 const violationsByInvariant = mapValues(INVARIANTS, () => []);
 
 beforeAll(async () => {
-  jest.useFakeTimers();
   let uncontestedEditCount = 0;
   for (let seed = FIRST_SEED; seed < FIRST_SEED + SEED_COUNT; seed++) {
     const outcome = await runSimulation(seed);
@@ -39,7 +38,6 @@ beforeAll(async () => {
       );
     }
   }
-  jest.useRealTimers();
   if (process.env.SIMULATION_SEED_COUNT) {
     process.stdout.write(`${SEED_COUNT} seeds, ${uncontestedEditCount} uncontested edits\n`);
   }

@@ -5,6 +5,7 @@ import type { StorageState } from '../../../shared/database/LocalDatabase';
 import { postProject } from '../api/syncApi';
 import { hasDeviceResumed } from '../scheduling/hasDeviceResumed';
 import { processInChunks } from '../scheduling/processInChunks';
+import { Timer } from '../scheduling/Timer';
 import { OpenProjectSession } from '../session/OpenProjectSession';
 import { countCachedItemBytes } from '../storage/accountData';
 import type { ProjectRecord } from '../storage/records';
@@ -19,6 +20,8 @@ import {
 } from './retentionRules';
 import type { SyncServices } from './syncServices';
 
+const STORAGE_RETRY_DELAY_MS = 5_000;
+
 class AccountSyncEngine implements SyncEngine {
   readonly projectList: SyncEngine['projectList'];
   readonly storageState: SyncEngine['storageState'];
@@ -28,6 +31,7 @@ class AccountSyncEngine implements SyncEngine {
   /** Created but not yet opened. A list that was requested earlier lacks these projects. */
   private readonly newProjectIds = new Set<string>();
   private readonly unsubscribeFunctions: (() => void)[];
+  private readonly storageRetryTimer = new Timer(() => this.retryLocalWrites());
   private isStopped = false;
 
   constructor(
@@ -153,6 +157,7 @@ class AccountSyncEngine implements SyncEngine {
 
   async stop(): Promise<void> {
     this.isStopped = true;
+    this.storageRetryTimer.cancel();
     this.unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
     [...this.projectLoadsById.keys()].forEach(projectId => this.stopProject(projectId));
     await this.services.database.tryCommitWrites();
@@ -207,6 +212,7 @@ class AccountSyncEngine implements SyncEngine {
   private handleStorageChange({ writeError }: StorageState): void {
     if (writeError) {
       this.services.logger.logError('Local transaction failed', writeError);
+      this.storageRetryTimer.start(STORAGE_RETRY_DELAY_MS);
     } else {
       this.resumeQueues();
     }

@@ -18,7 +18,6 @@ import type { SyncBlocker } from '../types';
 const MAX_ATTEMPTS = 5;
 /** A closed project has no socket whose reconnect would resume a failed or forbidden queue. */
 export const PAUSED_QUEUE_RETRY_DELAY_MS = 60_000;
-const STORAGE_RETRY_DELAY_MS = 5_000;
 /** A request that fails after this long may be too large for the connection. */
 const SLOW_REQUEST_MS = 10_000;
 
@@ -90,7 +89,7 @@ export class OpSender {
     const request = { httpClient: account.httpClient, projectId: project.id, dataEpoch, signal };
 
     if (!(await database.tryCommitWrites())) {
-      this.pauseQueue('storageFailure', STORAGE_RETRY_DELAY_MS);
+      this.pauseQueue('storageFailure', PAUSED_QUEUE_RETRY_DELAY_MS);
       return;
     }
     this.requestStartTimeMs = Date.now();

@@ -93,10 +93,10 @@ export class ItemPuller {
         this.isPullRequested = false;
         await this.pullPage();
       }
-      this.handleCaughtUp();
     } finally {
       this.isPulling = false;
     }
+    this.handleCaughtUp();
   }
 
   private async loadCache(): Promise<void> {
