@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { TEST_ACCOUNTS, TEST_PASSWORD } from '../../dev/server/testAccounts';
 import { countRequests, startConnectedServices, startServer } from '../connection/startServices';
-import { createNodePlatform } from '../support/nodePlatform';
 import { enterText, pressButton, renderApp } from '../support/renderApp';
 
 let server;

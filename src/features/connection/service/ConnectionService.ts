@@ -17,12 +17,7 @@ import { createHttpClient } from '../api/httpClient';
 import { toConnectionError, type ConnectionFailure } from './ConnectionError';
 import { PinRegistry } from './PinRegistry';
 import { parseServerAddress } from './serverAddress';
-import {
-  getApiOrigins,
-  getPinnedKeysByHostname,
-  serverConfigSchema,
-  type ServerConfig,
-} from './serverConfig';
+import { getApiOrigins, serverConfigSchema, type ServerConfig } from './serverConfig';
 import { StoredValue } from './StoredValue';
 
 /** Failures that block every request except the check itself. Any other failure is Offline. */
