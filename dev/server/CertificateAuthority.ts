@@ -14,7 +14,7 @@ const IP_ADDRESS_TYPE = 7;
 
 type CertificateOptions = NonNullable<Parameters<typeof generate>[1]>;
 
-export interface TlsIdentity {
+interface TlsIdentity {
   cert: string;
   key: string;
 }

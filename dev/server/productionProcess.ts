@@ -23,7 +23,7 @@ export interface Deployment {
   removeFiles(): Promise<void>;
 }
 
-export interface ServerProcess {
+interface ServerProcess {
   pid: number;
   /** The address of the listener. PUBLIC_URL has no port, because the port is chosen at startup. */
   baseUrl: string;

@@ -4,7 +4,7 @@ import { Client, type QueryResult } from 'pg';
 const MAINTENANCE_URL =
   process.env.TEST_DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/postgres';
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   url: string;
   /** Terminates all connections to the database, and refuses new ones. */
   blockConnections(): Promise<void>;

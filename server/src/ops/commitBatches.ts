@@ -4,7 +4,7 @@ import type { ItemStore } from '../store/types';
 import { ProjectDraft } from './ProjectDraft';
 import type { BatchResult, OpBatch } from './types';
 
-export interface CommitOutcome {
+interface CommitOutcome {
   /** One for each batch, in order. */
   results: BatchResult[];
   changes: ItemChanges;

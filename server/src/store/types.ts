@@ -65,7 +65,7 @@ export interface ProjectAccess extends ProjectRecord {
 }
 
 export type NewProject = Pick<Project, 'id' | 'ownerId' | 'name' | 'createdAt'>;
-export type ProjectChanges = Partial<Pick<Project, 'name' | 'deleted' | 'updatedAt'>>;
+type ProjectChanges = Partial<Pick<Project, 'name' | 'deleted' | 'updatedAt'>>;
 
 export interface ProjectStore {
   /** Stores the project with its owner's membership, or nothing when the id is already in use. */
