@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { buildFrame, buildNote } from '../__tests__/support/factories';
 import { TEST_ACCOUNTS } from '../dev/server/testAccounts';
 import { test as baseTest } from './support/fixtures';
+import { addNote } from './support/noteSteps';
 import type { Phone } from './support/Phone';
 
 const { owner, editor } = TEST_ACCOUNTS;
@@ -29,10 +30,7 @@ test('acceptance check 5: Live collaboration', async ({ phones: [author, observe
   await author.touchscreen.dragFinger({ x: 120, y: 220 }, { x: 140, y: 230 });
   await expect(observer.page.getByTestId('cursor').getByText(owner.displayName)).toBeInViewport();
 
-  await author.tapButton('Sticky note');
-  await author.touchscreen.tapPoint({ x: 200, y: 250 });
-  await author.getField('Note text').fill('Hello');
-  await author.tapButton('Done');
+  await addNote(author, { x: 200, y: 250 }, 'Hello');
 
   await expect(observer.getCanvasText('Hello')).toBeVisible();
 });

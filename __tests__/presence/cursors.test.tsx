@@ -161,6 +161,8 @@ describe('with more than MAX_CURSORS peers', () => {
 
   test('the top bar shows two avatars and counts the rest', () => {
     expect(queryAll('avatar')).toHaveLength(2);
-    expect(screen.getByText(`+${MAX_CURSORS - 1}`)).toBeOnTheScreen();
+    expect(
+      screen.getByText(`+${MAX_CURSORS - 1}`, { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
   });
 });

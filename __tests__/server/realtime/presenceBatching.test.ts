@@ -3,7 +3,7 @@ import {
   MIN_PRESENCE_INTERVAL_MS,
   PRESENCE_TIMEOUT_MS,
 } from '@inkhall/core/protocol/realtime';
-import { MAX_EVENTS_PER_BATCH } from '@inkhall/server/realtime/PresenceQueue';
+import { EVENTS_PER_INTERVAL, MAX_EVENTS_PER_BATCH } from '@inkhall/server/realtime/PresenceQueue';
 import { RoomRegistry } from '@inkhall/server/realtime/RoomRegistry';
 import { joinMemoryRoom } from './memoryRoom';
 import { PHONE_VIEWPORT, buildPresenceMessage } from './messages';
@@ -58,36 +58,59 @@ test('stops its timer when no event is waiting', () => {
   expect(jest.getTimerCount()).toBe(0);
 });
 
-describe('with a presenter among 200 moving users', () => {
-  const BATCHES_PER_SECOND = Math.floor(1000 / MIN_PRESENCE_INTERVAL_MS);
-  let presenter;
-  let batches;
+describe('with 200 moving users', () => {
+  const INTERVALS_PER_SECOND = Math.floor(1000 / MIN_PRESENCE_INTERVAL_MS);
+  let clients;
 
   beforeEach(() => {
-    const clients = joinClients(200);
-    presenter = clients.at(-1);
-    presenter.sendMessage({ type: 'present_start' });
-    for (let x = 0; x < 2 * BATCHES_PER_SECOND; x++) {
+    clients = joinClients(200);
+  });
+
+  /** Moves every cursor for 2 s, and returns the batches of the last second. */
+  function collectBatches() {
+    for (let x = 0; x < 2 * INTERVALS_PER_SECOND; x++) {
+      if (x === INTERVALS_PER_SECOND) {
+        observer.frames = [];
+      }
       sendCursors(clients, { x });
     }
-    batches = observer
-      .listMessages('presence')
-      .slice(-BATCHES_PER_SECOND)
-      .map(({ events }) => events);
-  });
+    return observer.listMessages('presence').map(({ events }) => events);
+  }
 
   test('caps each batch', () => {
-    expect(new Set(batches.map(batch => batch.length))).toEqual(new Set([MAX_EVENTS_PER_BATCH]));
-  });
-
-  test('starts each batch with the presenter', () => {
-    expect(new Set(batches.map(([event]) => event.connectionId))).toEqual(
-      new Set([presenter.connectionId]),
+    expect(new Set(collectBatches().map(batch => batch.length))).toEqual(
+      new Set([MAX_EVENTS_PER_BATCH]),
     );
   });
 
-  test('sends every cursor within 1 s', () => {
-    expect(new Set(batches.flat().map(event => event.connectionId)).size).toBe(200);
+  test("sends the presenter's cursor first in every interval", () => {
+    const presenter = clients.at(-1);
+    presenter.sendMessage({ type: 'present_start' });
+
+    expect(collectBatches().map(([event]) => event.connectionId)).toEqual(
+      Array(INTERVALS_PER_SECOND).fill(presenter.connectionId),
+    );
+  });
+
+  test('does not raise the event rate for a presenter', () => {
+    clients[0].sendMessage({ type: 'present_start' });
+
+    expect(collectBatches().flat()).toHaveLength(INTERVALS_PER_SECOND * EVENTS_PER_INTERVAL);
+  });
+
+  test.each([
+    ['with a presenter', 'present_start'],
+    ['without a presenter', 'present_stop'],
+  ])('sends every cursor within 1 s %s', (_title, type) => {
+    clients[0].sendMessage({ type });
+
+    expect(
+      new Set(
+        collectBatches()
+          .flat()
+          .map(event => event.connectionId),
+      ).size,
+    ).toBe(200);
   });
 });
 

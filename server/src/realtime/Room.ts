@@ -9,7 +9,7 @@ import {
 } from '@inkhall/core/protocol/realtime';
 import type { Connection } from './Connection';
 import { encodeFrame, encodeItemFrames, type ItemChanges } from './frames';
-import { PresenceQueue } from './PresenceQueue';
+import { PresenceQueue, type PresenceBatch } from './PresenceQueue';
 import { PreviewLimiter } from './PreviewLimiter';
 
 /** A project without the `role`, which differs for each receiver. */
@@ -43,7 +43,7 @@ export class Room {
       revision: this.revision,
       dataEpoch: this.dataEpoch,
       role: connection.role,
-      presence: this.presenceQueue.listEvents(),
+      presence: this.presenceQueue.listEvents(this.presenter),
       presenter: this.presenter?.peer ?? null,
     });
   }
@@ -108,7 +108,7 @@ export class Room {
   expireSilentPeers(): void {
     const cutoffMs = performance.now() - PRESENCE_TIMEOUT_MS;
     for (const connection of this.connections) {
-      if (this.presenceQueue.isEventExpired(connection.peer.connectionId, cutoffMs)) {
+      if (this.presenceQueue.isCursorExpired(connection, cutoffMs)) {
         this.removePresence(connection);
       } else if (connection.lastMessageAtMs <= cutoffMs) {
         this.releasePresenterSlot(connection);
@@ -158,47 +158,42 @@ export class Room {
     }
   }
 
-  private queuePresence(sender: Connection, { x, y, viewport, isCursorHidden }: Cursor): void {
-    this.presenceQueue.putEvent({
-      ...sender.peer,
-      projectId: sender.projectId,
-      x,
-      y,
-      viewport,
-      isCursorHidden,
-      presenting: sender === this.presenter,
-      sentAt: new Date().toISOString(),
-      role: sender.role,
-      followedConnectionId: sender.followedConnectionId,
-    });
+  private queuePresence(sender: Connection, cursor: Cursor): void {
+    this.presenceQueue.putCursor(sender, cursor);
     if (!this.batchTimer) {
-      this.batchTimer = setInterval(() => this.sendPresenceBatch(), MIN_PRESENCE_INTERVAL_MS);
-      this.sendPresenceBatch();
+      this.batchTimer = setInterval(() => this.sendDueBatch(), MIN_PRESENCE_INTERVAL_MS);
+      this.sendDueBatch();
     }
   }
 
   /** Sends the connection's last cursor again, with its current presenting and following state. */
   private requeuePresence(connection: Connection): void {
-    const lastEvent = this.presenceQueue.getEvent(connection.peer.connectionId);
-    if (lastEvent) {
-      this.queuePresence(connection, lastEvent);
+    const cursor = this.presenceQueue.getCursor(connection);
+    if (cursor) {
+      this.queuePresence(connection, cursor);
     }
   }
 
   private removePresence(connection: Connection): void {
     const { connectionId } = connection.peer;
-    this.presenceQueue.removeEvent(connectionId);
+    this.presenceQueue.removeCursor(connection);
     this.broadcastMessage({ type: 'peer_left', connectionId });
     this.releasePresenterSlot(connection);
   }
 
-  private sendPresenceBatch(): void {
+  private sendDueBatch(): void {
     if (!this.presenceQueue.hasUnsentEvents) {
       clearInterval(this.batchTimer ?? undefined);
       this.batchTimer = null;
       return;
     }
-    const { events, keyframes, moves } = this.presenceQueue.takeBatch();
+    const batch = this.presenceQueue.takeDueBatch(this.presenter);
+    if (batch) {
+      this.broadcastBatch(batch);
+    }
+  }
+
+  private broadcastBatch({ events, keyframes, moves }: PresenceBatch): void {
     const isReceiver = ({ isCongested, peer }: Connection): boolean =>
       !isCongested && events.some(event => event.connectionId !== peer.connectionId);
     this.broadcastMessage(

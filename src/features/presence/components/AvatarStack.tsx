@@ -45,7 +45,7 @@ export function AvatarStack({
       ))}
       {overflowCount > 0 && (
         <View style={[styles.ring, styles.overlap]}>
-          <View style={styles.overflow}>
+          <View aria-hidden style={styles.overflow}>
             <Text variant="caption" allowFontScaling={false}>{`+${overflowCount}`}</Text>
           </View>
         </View>

@@ -39,7 +39,7 @@ export function ModeBar({ color, leading, title, subtitle, onStop }: ModeBarProp
       <View style={styles.bar}>
         <View style={styles.leading}>{leading}</View>
         <View style={styles.labels}>
-          <Text role="heading" variant="headline" color="onSolid" numberOfLines={1}>
+          <Text role="heading" variant="headline" color="onSolid" numberOfLines={2}>
             {title}
           </Text>
           {subtitle !== null && (

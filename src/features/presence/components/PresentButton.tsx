@@ -1,4 +1,3 @@
-import { hasWriteAccess } from '@inkhall/core/protocol/projects';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,6 +5,7 @@ import { useStore } from 'zustand';
 import { makeStyles } from '../../../shared/theme/makeStyles';
 import { Icon } from '../../../shared/ui/Icon';
 import { Touchable } from '../../../shared/ui/Touchable';
+import { canWriteProject } from '../../sync/canWriteProject';
 import type { PresenceProps } from '../createPresenceController';
 import { useIsInRoom } from '../hooks/useRoster';
 
@@ -14,10 +14,7 @@ export function PresentButton({ presence }: PresenceProps): ReactElement | null 
   const { t } = useTranslation('presence');
   const styles = useStyles();
   const isInRoom = useIsInRoom(presence);
-  const canPresent = useStore(
-    presence.session.state,
-    state => state.hasAccess && hasWriteAccess(state.project.role),
-  );
+  const canPresent = useStore(presence.session.state, canWriteProject);
 
   if (!canPresent) {
     return null;

@@ -1,5 +1,5 @@
-import { hasWriteAccess } from '@inkhall/core/protocol/projects';
 import { createStore } from 'zustand';
+import { canWriteProject } from '../../sync/canWriteProject';
 import type { PresenceContext } from '../types';
 
 /** How long after losing the presenter slot a presentation still resumes by itself. */
@@ -40,8 +40,8 @@ export class Presentation {
           context.notices.emit({ type: 'alreadyPresenting', displayName: message.displayName });
         }
       }),
-      session.state.subscribe(({ project, hasAccess }) => {
-        if (!hasAccess || !hasWriteAccess(project.role)) {
+      session.state.subscribe(sessionState => {
+        if (!canWriteProject(sessionState)) {
           this.stopPresenting();
         }
       }),
