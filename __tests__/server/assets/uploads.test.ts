@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { readFile, readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { PassThrough } from 'node:stream';
@@ -72,6 +71,7 @@ describe('upload', () => {
   test.each([
     ['HTML', 'Page.pdf', Buffer.from('<html><body>Text</body></html>')],
     ['SVG', 'Logo.png', Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>')],
+    ['non-Office compound file', 'Setup.msi', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
     ['empty', 'Empty.docx', Buffer.alloc(0)],
   ])('refuses %s content with 415', async (_kind, fileName, bytes) => {
     const response = await client.uploadFile(projectId, fileName, bytes);

@@ -74,10 +74,7 @@ test('document viewer', async ({ openPhone, server }) => {
   await captureScreenshot(phone, 'documents-viewer-loading');
   removeDelay();
   await phone.tapButton(t('documents:viewer.nextPage'));
-  await phone
-    .getButton(t('documents:viewer.page', { pageNumber: pageCount }))
-    .locator('img')
-    .waitFor();
+  await expect(phone.page.getByRole('dialog').locator('img')).toHaveCount(pageCount);
   await captureScreenshot(phone, 'documents-viewer');
 
   await phone.tapButton(t('documents:viewer.addPage'));
@@ -85,6 +82,9 @@ test('document viewer', async ({ openPhone, server }) => {
   await captureScreenshot(phone, 'documents-page-on-board');
   await phone.tapButton(t('common:back'));
 
+  await phone
+    .getText(t('documents:viewer.pageAdded', { pageNumber: 2 }))
+    .waitFor({ state: 'hidden' });
   await openOnlyDocument(phone, 'Salaries');
   await phone.getField(t('documents:password.label')).fill('0000');
   await phone.tapButton(t('documents:password.submit'));

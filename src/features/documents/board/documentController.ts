@@ -15,6 +15,9 @@ import { FileRefusalError, stagePickedFile, type FileRefusal } from '../uploads/
 import { BoardImageSource } from './BoardImageSource';
 import { getInsertionBox, getPageBox } from './documentBoxes';
 
+/** Keeps an added page clear of the toolbar. */
+const PAGE_FIT_INSETS = { top: 12, bottom: 140 };
+
 /** Why Insert document added nothing. */
 type InsertNotice = FileRefusal | { reason: 'offline' | 'accessDenied' | 'unreadable' };
 
@@ -132,7 +135,10 @@ export class DocumentController {
       return false;
     }
     this.closeViewer();
-    this.canvas.fitBounds(getBoxBounds(box), { maxZoom: this.canvas.getCamera().zoom });
+    this.canvas.fitBounds(getBoxBounds(box), {
+      insets: PAGE_FIT_INSETS,
+      maxZoom: this.canvas.getCamera().zoom,
+    });
     return true;
   }
 

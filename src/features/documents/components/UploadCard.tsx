@@ -1,20 +1,18 @@
 import { DOCUMENT_CARD, getDocumentScale } from '@inkhall/core/drawing/drawDocument';
 import type { DocumentItem } from '@inkhall/core/protocol/boardItems';
+import { formatByteSize } from '@inkhall/core/text/formatByteSize';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { makeStyles } from '../../../shared/theme/makeStyles';
-import { Button } from '../../../shared/ui/Button';
+import { MIN_TOUCH_TARGET } from '../../../shared/theme/tokens';
 import { Icon } from '../../../shared/ui/Icon';
 import { IconButton } from '../../../shared/ui/IconButton';
 import { ProgressBar } from '../../../shared/ui/ProgressBar';
 import { Text } from '../../../shared/ui/Text';
-import { formatByteSize } from '@inkhall/core/text/formatByteSize';
+import { Touchable } from '../../../shared/ui/Touchable';
 import type { UploadStatus } from '../uploads/UploadQueue';
-
-/** The card has a fixed size on the board, where zoom enlarges it. */
-const MAX_CARD_FONT_SCALE = 1.2;
 
 /** Refusals that a retry would meet again. */
 const REFUSAL_BY_STATUS: Record<number, 'tooLarge' | 'unsupportedType'> = {
@@ -29,7 +27,10 @@ interface UploadCardProps {
   onRemove: () => void;
 }
 
-/** Covers the preview area of a document card. Touches outside its buttons reach the canvas. */
+/**
+ * Covers the preview area of a document card. Touches outside its buttons reach the canvas.
+ * Like all board content, its text follows the zoom and not the phone's text size.
+ */
 export function UploadCard({ item, status, onRetry, onRemove }: UploadCardProps): ReactElement {
   const { t } = useTranslation('documents');
   const styles = useStyles();
@@ -73,12 +74,7 @@ function UploadProgress({
   const { fileName, sizeBytes } = item.content;
   return (
     <View style={styles.progress}>
-      <Text
-        variant="label"
-        color="primary"
-        align="center"
-        maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}
-      >
+      <Text variant="label" color="primary" align="center" allowFontScaling={false}>
         {progress < 1
           ? t('upload.progress', { percentage: Math.floor(progress * 100) })
           : t('upload.finishing')}
@@ -93,7 +89,7 @@ function UploadProgress({
         weight="regular"
         color="foregroundSubtle"
         align="center"
-        maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}
+        allowFontScaling={false}
       >
         {t('upload.transferred', {
           transferred: formatByteSize(sizeBytes * progress, i18n.language),
@@ -120,30 +116,23 @@ function UploadFailure({
     <>
       <View style={styles.failure}>
         <Icon name="error-filled" size={18} color="error" />
-        <Text
-          variant="label"
-          color="error"
-          maxFontSizeMultiplier={MAX_CARD_FONT_SCALE}
-          style={styles.failureText}
-        >
+        <Text variant="label" color="error" allowFontScaling={false} style={styles.failureText}>
           {message}
         </Text>
       </View>
       {!refusal && (
-        <Button
-          variant="secondary"
-          isCompact
-          icon="refresh"
-          label={t('common:retry')}
-          onPress={onRetry}
-          style={styles.retryButton}
-        />
+        <Touchable aria-label={t('common:retry')} onPress={onRetry} style={styles.retryButton}>
+          <Icon name="refresh" size={20} />
+          <Text weight="semiBold" allowFontScaling={false}>
+            {t('common:retry')}
+          </Text>
+        </Touchable>
       )}
     </>
   );
 }
 
-const useStyles = makeStyles(({ colors, spacing }) => ({
+const useStyles = makeStyles(({ colors, radii, spacing }) => ({
   // The padding leaves the border and the footer that the tile draws uncovered.
   card: {
     position: 'absolute',
@@ -175,5 +164,15 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
     pointerEvents: 'none',
   },
   failureText: { flexShrink: 1 },
-  retryButton: { maxWidth: '100%', paddingHorizontal: 12 },
+  retryButton: {
+    height: MIN_TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: 12,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radii.md,
+    backgroundColor: colors.panelBackground,
+  },
 }));

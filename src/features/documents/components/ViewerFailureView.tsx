@@ -1,10 +1,10 @@
-import { hasWriteAccess } from '@inkhall/core/protocol/projects';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useHasNetwork } from '../../../shared/platform/deviceState';
 import type { ButtonProps } from '../../../shared/ui/Button';
 import { StatusView } from '../../../shared/ui/StatusView';
+import { canWriteProject } from '../../sync/canWriteProject';
 import { useViewerAction } from '../hooks/useViewerAction';
 import type { ViewerProps } from '../viewer/types';
 import type { ViewerFailure } from '../viewer/viewerSource';
@@ -33,10 +33,7 @@ export function ViewerFailureView({
 }: ViewerFailureViewProps): ReactElement {
   const { t } = useTranslation(['documents', 'common']);
   const hasNetwork = useHasNetwork();
-  const canExportFiles = useStore(
-    documents.session.state,
-    ({ project, hasAccess }) => hasAccess && hasWriteAccess(project.role),
-  );
+  const canExportFiles = useStore(documents.session.state, canWriteProject);
   const sharing = useViewerAction(
     signal => documents.shareDocument(item, signal),
     t('viewer.shareFailed'),
