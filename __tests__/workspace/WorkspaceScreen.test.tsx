@@ -12,10 +12,7 @@ beforeEach(async () => {
   await server.seedProject({ name: 'Retro', items: [buildNote({ content: { text: 'Ship it' } })] });
 });
 
-afterEach(async () => {
-  await screen.unmountAsync();
-  await server.close();
-});
+afterEach(() => server.close());
 
 async function openWorkspace(user = TEST_ACCOUNTS.owner) {
   const platform = await renderSignedInApp(server, user);

@@ -1,7 +1,7 @@
 // The preview's counterpart of index.js: it hands the browser stand-ins to the app.
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
-import { suppressClickAfterLongPress } from './longPressClicks';
+import { preserveFocusOnPress, suppressClickAfterLongPress } from './phoneInput';
 import { createPreviewPlatform } from './platform/createPreviewPlatform';
 import { enableWheelGestures } from './wheelGestures';
 
@@ -14,6 +14,7 @@ async function startPreview(): Promise<void> {
   ]);
   enableWheelGestures();
   suppressClickAfterLongPress();
+  preserveFocusOnPress();
   createRoot(document.getElementById('root') ?? document.body).render(
     <App platform={platform} initialServerAddress={serverAddress} />,
   );

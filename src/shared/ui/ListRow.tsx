@@ -46,21 +46,23 @@ export function ListRow({
   const content = (
     <>
       {icon ? <Icon name={icon} size={22} color={contentColor ?? 'foregroundSubtle'} /> : leading}
-      <View style={styles.labels}>
-        <Text variant="bodyLarge" color={contentColor} numberOfLines={maxLabelLines}>
-          {label}
-        </Text>
-        {description !== undefined && (
-          <Text variant="footnote" color="foregroundSubtle">
-            {description}
+      <View style={styles.texts}>
+        <View style={styles.labels}>
+          <Text variant="bodyLarge" color={contentColor} numberOfLines={maxLabelLines}>
+            {label}
+          </Text>
+          {description !== undefined && (
+            <Text variant="footnote" color="foregroundSubtle">
+              {description}
+            </Text>
+          )}
+        </View>
+        {value !== undefined && (
+          <Text color="foregroundSubtle" style={styles.labels}>
+            {value}
           </Text>
         )}
       </View>
-      {value !== undefined && (
-        <Text color="foregroundSubtle" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
       {trailing}
       {isChecked && <Icon name="check" size={22} color="primary" />}
       {hasChevron && (
@@ -104,7 +106,14 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
     backgroundColor: colors.panelBackground,
   },
   pressedRow: { backgroundColor: colors.insetBackground },
-  labels: { flex: 1 },
-  value: { maxWidth: '60%' },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  labels: { maxWidth: '100%' },
   chevron: { marginHorizontal: -spacing.xs },
 }));

@@ -14,6 +14,8 @@ interface HeaderAction {
 
 export interface ScreenHeaderProps {
   title: string;
+  /** Keeps the title on one line and shortens its middle, which suits a file name. */
+  isTitleTruncated?: boolean;
   onBack?: () => void;
   leadingAction?: HeaderAction;
   trailingAction?: HeaderAction;
@@ -24,6 +26,7 @@ export interface ScreenHeaderProps {
 /** The compact centred header of screens and sheets. */
 export function ScreenHeader({
   title,
+  isTitleTruncated = false,
   onBack,
   leadingAction,
   trailingAction,
@@ -46,7 +49,8 @@ export function ScreenHeader({
         role="heading"
         variant="headline"
         align="center"
-        numberOfLines={2}
+        numberOfLines={isTitleTruncated ? 1 : 2}
+        ellipsizeMode={isTitleTruncated ? 'middle' : 'tail'}
         style={hasTextAction ? styles.narrowTitle : styles.title}
       >
         {title}

@@ -44,6 +44,7 @@ function ViewerPanel({ documents, item, isOpen }: ViewerProps & { isOpen: boolea
     <Animated.View style={[styles.panel, slideStyle]}>
       <Screen background="panelBackground">
         <ScreenHeader
+          isTitleTruncated
           title={item.content.fileName}
           leadingAction={{ label: t('close'), onPress: () => documents.closeViewer() }}
         />

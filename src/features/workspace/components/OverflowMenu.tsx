@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useAccount } from '../../../shared/api/account';
 import { ActionSheet, type SheetAction } from '../../../shared/ui/ActionSheet';
+import { canWriteProject } from '../../sync/canWriteProject';
 import type { Workspace } from '../openWorkspace';
 
 export type SheetName = 'menu' | 'people' | 'find' | 'addNotes' | 'export' | 'share' | 'rename';
@@ -25,6 +26,7 @@ export function OverflowMenu({
   const account = useAccount();
   const { project, hasAccess } = useStore(session.state);
   const canEdit = useStore(editor.state, state => state.canEdit);
+  const canExport = useStore(session.state, canWriteProject);
   const canShare = hasAccess && account.hasFeature('members');
   const isOwner = hasAccess && project.role === 'owner';
 
@@ -36,7 +38,7 @@ export function OverflowMenu({
       label: t('menu.addNotes'),
       onPress: () => onOpenSheet('addNotes'),
     },
-    canEdit && {
+    canExport && {
       icon: 'ios-share',
       label: t('export.title'),
       onPress: () => onOpenSheet('export'),

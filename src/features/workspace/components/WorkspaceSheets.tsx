@@ -5,6 +5,7 @@ import { AddNotesSheet } from '../../editor/components/AddNotesSheet';
 import { PeopleSheet } from '../../presence/components/PeopleSheet';
 import { RenameProjectSheet } from '../../projects/components/RenameProjectSheet';
 import { ShareSheet } from '../../projects/components/ShareSheet';
+import { canWriteProject } from '../../sync/canWriteProject';
 import type { Workspace } from '../openWorkspace';
 import { ExportSheet } from './ExportSheet';
 import { FindSheet } from './FindSheet';
@@ -24,7 +25,7 @@ export function WorkspaceSheets({
 }: WorkspaceSheetsProps): ReactElement {
   const { session, editor, presence } = workspace;
   const canShare = useAccount().hasFeature('members');
-  const canEdit = useStore(editor.state, state => state.canEdit);
+  const canExport = useStore(session.state, canWriteProject);
   const project = useStore(session.state, state => state.project);
 
   function getSheetProps(sheetName: SheetName): { isVisible: boolean; onClose: () => void } {
@@ -45,7 +46,7 @@ export function WorkspaceSheets({
       />
       <FindSheet {...getSheetProps('find')} workspace={workspace} />
       <AddNotesSheet {...getSheetProps('addNotes')} editor={editor} />
-      {canEdit && <ExportSheet {...getSheetProps('export')} workspace={workspace} />}
+      {canExport && <ExportSheet {...getSheetProps('export')} workspace={workspace} />}
       <ShareSheet {...getSheetProps('share')} project={project} />
       <RenameProjectSheet {...getSheetProps('rename')} project={project} />
     </>

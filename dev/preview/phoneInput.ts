@@ -12,3 +12,14 @@ export function suppressClickAfterLongPress(): void {
     }
   });
 }
+
+/** A browser moves the focus on every press. A phone moves it only when a text input is pressed. */
+export function preserveFocusOnPress(): void {
+  window.addEventListener('mousedown', event => {
+    if (!(
+      event.target instanceof HTMLInputElement || event.target instanceof HTMLTextAreaElement
+    )) {
+      event.preventDefault();
+    }
+  });
+}
