@@ -2,7 +2,7 @@ import type { IconName } from '@inkhall/core/design/icons';
 import type { FrameItem } from '@inkhall/core/protocol/boardItems';
 import { DEFAULT_NOTE_COLOR } from '@inkhall/core/scene/itemDefaults';
 import { compact } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { makeStyles } from '../../../shared/theme/makeStyles';
@@ -27,7 +27,7 @@ interface OutlineItemRowProps {
   onOpen: (item: FrameItem | OutlineItem) => void;
 }
 
-export function OutlineItemRow({
+export const OutlineItemRow = memo(function OutlineItemRow({
   item,
   canEdit,
   onReveal,
@@ -82,7 +82,7 @@ export function OutlineItemRow({
       )}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, spacing }) => ({
   row: {
