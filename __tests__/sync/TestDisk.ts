@@ -16,6 +16,7 @@ export class TestDisk {
   /** A test replaces this to fail, delay or lose transactions. */
   onTransaction = (transaction: Transaction) => transaction.commit();
 
+  private processCount = 0;
   private readonly adapter = new SQLiteAdapter({
     schema: databaseSchema,
     migrations: databaseMigrations,
@@ -26,13 +27,15 @@ export class TestDisk {
     this.onTransaction = transaction => (isFull ? transaction.fail() : transaction.commit());
   }
 
+  /** Each call stands for a new process, after which the previous one can no longer write. */
   createDatabaseAdapter = async () => {
+    const processNumber = ++this.processCount;
     const adapter = Object.create(this.adapter);
-    adapter.unsafeExecute = (work, callback) =>
-      this.onTransaction({
-        commit: () => this.adapter.unsafeExecute(work, callback),
-        fail: () => callback({ error: new Error('database or disk is full') }),
-      });
+    adapter.unsafeExecute = (work, callback) => {
+      const commit = () => this.adapter.unsafeExecute(work, callback);
+      const fail = () => callback({ error: new Error('database or disk is full') });
+      return processNumber === this.processCount ? this.onTransaction({ commit, fail }) : fail();
+    };
     return adapter;
   };
 

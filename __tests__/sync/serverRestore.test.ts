@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildCreateEdit, buildNote } from '../support/factories';
 import { waitUntil } from '../support/waitUntil';
-import { buildTextEdit, buildUpdateEdit } from './editFactories';
+import { buildDeleteEdit, buildTextEdit, buildUpdateEdit } from './editFactories';
 import {
   advanceClockUntil,
   hasSyncStatus,
@@ -73,6 +73,20 @@ test('saves recovered items as a new project, with their queued edits applied', 
   await waitUntil(() => phone.engine.countPendingOps() === 0);
 
   expect(await readServerItems(copy.id)).toMatchObject([{ content: { text: 'Typed offline' } }]);
+});
+
+test('recovers an item whose delete was undone by an op that is still queued', async () => {
+  const { phone, session } = await openSyncedProject([oldNote]);
+  session.submitEdits([buildDeleteEdit(oldNote)]);
+  await waitUntilSynced(session);
+  phone.setNetwork(false);
+  session.submitEdits([buildCreateEdit(oldNote)], { isUndo: true });
+  await server.faults.startDataEpoch();
+
+  phone.setNetwork(true);
+  await advanceClockUntil(() => hasSyncStatus(session, 'synced'));
+
+  expect(session.state.getState().recoveredItemCount).toBe(1);
 });
 
 test('discards recovered items on request', async () => {

@@ -21,8 +21,11 @@ function getDeletingPhones({ phones }: SimulationOutcome, itemId: string) {
   return phones.filter(phone => getItemEdits(phone, itemId).some(edit => edit.kind === 'delete'));
 }
 
-function isItemRolledBack({ rolledBackOps }: SimulationOutcome, itemId: string) {
-  return rolledBackOps.some(op => op.itemId === itemId && op.kind !== 'update');
+function isItemRolledBack({ rolledBackOps, phones }: SimulationOutcome, itemId: string) {
+  return (
+    rolledBackOps.some(op => op.itemId === itemId && op.kind !== 'update') ||
+    phones.some(phone => phone.recoveredItems.some(item => item.id === itemId))
+  );
 }
 
 /** Returns the edits of `phone` to items that no other phone deleted and whose existence no restore changed. */

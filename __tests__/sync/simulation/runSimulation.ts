@@ -71,6 +71,8 @@ async function waitUntilQuiet(
   while (!(isQuiet() && isIdle()) && Date.now() - startTimeMs < QUIET_TIMEOUT_MS) {
     await advanceClock(QUIET_POLL_INTERVAL_MS);
   }
+  // The last transaction may still be running.
+  await advanceClock(QUIET_POLL_INTERVAL_MS);
 }
 
 /** Returns what `phone` shows, and what it shows again after a restart without a network. */

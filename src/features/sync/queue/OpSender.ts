@@ -2,6 +2,7 @@ import { isOpInConflict } from '@inkhall/core/protocol/applyOp';
 import type { CanvasItem } from '@inkhall/core/protocol/items';
 import { MAX_BATCH_OPS } from '@inkhall/core/protocol/limits';
 import { HttpStatusCode } from 'axios';
+import { range } from 'es-toolkit';
 import { createStore } from 'zustand';
 import { ApiError, getErrorStatus, toApiError } from '../../../shared/api/ApiError';
 import { postOps, type OpsResult } from '../api/syncApi';
@@ -16,6 +17,7 @@ import type { QueuedOp } from '../storage/records';
 import type { SyncBlocker } from '../types';
 
 const MAX_ATTEMPTS = 5;
+const OPS_PER_TRANSACTION = 100;
 /** A closed project has no socket whose reconnect would resume a failed or forbidden queue. */
 export const PAUSED_QUEUE_RETRY_DELAY_MS = 60_000;
 /** A request that fails after this long may be too large for the connection. */
@@ -65,8 +67,6 @@ export class OpSender {
     try {
       for (let ops = this.getNextBatch(); ops.length > 0; ops = this.getNextBatch()) {
         await this.sendBatch(this.replica.queue.markOpsSent(ops));
-        // Storing this result and preparing the next batch would together be one long task.
-        await this.services.database.tryCommitWrites();
       }
     } finally {
       this.isSending = false;
@@ -95,6 +95,7 @@ export class OpSender {
     this.requestStartTimeMs = Date.now();
     try {
       const result = await postOps(request, ops);
+      await this.confirmOps(ops, result.revisions, generation);
       if (this.isCurrent(generation)) {
         this.handleResult(ops, result);
       }
@@ -118,12 +119,24 @@ export class OpSender {
     );
   }
 
+  /** Confirms the accepted ops in several transactions, because a full batch would be one long task. */
+  private async confirmOps(
+    ops: QueuedOp[],
+    revisions: number[],
+    generation: number,
+  ): Promise<void> {
+    for (const startIndex of range(0, revisions.length, OPS_PER_TRANSACTION)) {
+      if (this.isCurrent(generation)) {
+        this.clearBlocker();
+        const chunkOps = ops.slice(startIndex, startIndex + OPS_PER_TRANSACTION);
+        acceptOps(this.replica, chunkOps, revisions.slice(startIndex));
+        await this.services.database.tryCommitWrites();
+      }
+    }
+  }
+
   private handleResult(ops: QueuedOp[], { revisions, rejection }: OpsResult): void {
     const [refusedOp, ...laterOps] = ops.slice(revisions.length);
-    if (revisions.length > 0) {
-      this.clearBlocker();
-      acceptOps(this.replica, ops, revisions);
-    }
     if (refusedOp && rejection?.status === HttpStatusCode.Conflict) {
       this.handleConflict(refusedOp, rejection.item ?? null);
       rebaseNeutralOps(this.replica, laterOps);

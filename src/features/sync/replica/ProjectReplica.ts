@@ -2,6 +2,7 @@ import type { User } from '@inkhall/core/protocol/accounts';
 import { applyOp } from '@inkhall/core/protocol/applyOp';
 import type { CanvasItem } from '@inkhall/core/protocol/items';
 import { createEmitter } from '../../../shared/utils/emitter';
+import { generateId } from '../../../shared/utils/generateId';
 import { OpQueue } from '../queue/OpQueue';
 import { rebaseOps } from '../queue/rebaseOps';
 import type { ProjectRecordStore, ProjectTables, QueuedOp } from '../storage/records';
@@ -26,8 +27,8 @@ export class ProjectReplica {
 
   constructor(
     readonly record: ProjectRecordStore,
-    readonly tables: ProjectTables,
-    readonly user: User,
+    private readonly tables: ProjectTables,
+    private readonly user: User,
   ) {
     this.queue = new OpQueue(tables.pendingOps, record);
     this.confirmedItems = new ConfirmedItems(tables.items, record);
@@ -68,9 +69,28 @@ export class ProjectReplica {
 
   /** Rebases the queued ops of `itemId` on its confirmed item. */
   rebaseItemOps(itemId: string): void {
-    const result = rebaseOps(this.queue.getItemOps(itemId), this.confirmedItems.getItem(itemId));
+    const ops = this.queue.getItemOps(itemId);
+    const confirmedItem = this.confirmedItems.getItem(itemId);
+    // A restore resets `baseRevision`, which hides that a queued undo was meant for this tombstone.
+    if (
+      confirmedItem?.deleted &&
+      ops[0]?.baseRevision === 0 &&
+      ops.some(op => op.kind === 'create')
+    ) {
+      this.addRecoveredItems([itemId]);
+    }
+    const result = rebaseOps(ops, confirmedItem);
     this.queue.replaceItemOps(itemId, result.ops);
     this.addLostTexts(result.lostTexts);
+  }
+
+  /** Stores a copy of the visible items among `itemIds`, until the user saves or discards it. */
+  addRecoveredItems(itemIds: string[]): void {
+    const items = this.visibleItems.findItems(itemIds);
+    items.forEach(item => this.tables.recoveredItems.putRecord(generateId(), item));
+    this.record.setState(({ recoveredItemCount }) => ({
+      recoveredItemCount: recoveredItemCount + items.length,
+    }));
   }
 
   addLostTexts(lostTexts: LostText[]): void {

@@ -1,5 +1,5 @@
 import type { Account } from '../../../shared/api/account';
-import { generateId } from '../../../shared/utils/generateId';
+import { findDeletedText } from '../queue/rebaseOps';
 import type { ProjectReplica } from './ProjectReplica';
 
 /** Invalidates every stored revision. The items stay visible until a pull from revision 0 replaces them. */
@@ -29,18 +29,20 @@ export async function checkDataEpoch(
  * ops applied. An item whose first queued op creates it stays, and is sent again.
  */
 export function recoverMissingItems(replica: ProjectReplica, itemIds: string[]): void {
-  const { queue, confirmedItems, visibleItems, record, tables } = replica;
+  const { queue, confirmedItems } = replica;
   const missingItemIds = itemIds.filter(itemId => confirmedItems.getRevision(itemId) === 0);
   const lostItemIds = missingItemIds.filter(
     itemId => queue.getFirstItemOp(itemId)?.kind !== 'create',
   );
-  const recoveredItems = visibleItems.findItems(lostItemIds);
 
-  recoveredItems.forEach(item => tables.recoveredItems.putRecord(generateId(), item));
-  lostItemIds.forEach(itemId => queue.replaceItemOps(itemId, []));
+  replica.addRecoveredItems(lostItemIds);
+  for (const itemId of lostItemIds) {
+    const staleItem = confirmedItems.getItem(itemId);
+    if (staleItem?.deleted) {
+      replica.addLostTexts(findDeletedText(queue.getItemOps(itemId), staleItem));
+    }
+    queue.replaceItemOps(itemId, []);
+  }
   missingItemIds.forEach(itemId => confirmedItems.removeItem(itemId));
-  record.setState(({ recoveredItemCount }) => ({
-    recoveredItemCount: recoveredItemCount + recoveredItems.length,
-  }));
   replica.refreshItems(missingItemIds, 'remote');
 }
