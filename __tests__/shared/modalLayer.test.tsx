@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { Modal, Platform, Text } from 'react-native';
 import { ModalLayer } from '../../src/shared/ui/ModalLayer';
 import { createToasts } from '../../src/shared/ui/toasts';
 import { renderWithProviders } from '../support/renderWithProviders';
@@ -12,6 +12,8 @@ function buildModal(name, nestedModal) {
     </ModalLayer>
   );
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test('holds a modal back while its sibling is open', () => {
   renderWithProviders([buildModal('First'), buildModal('Second')]);
@@ -40,4 +42,27 @@ test('shows a toast once while a modal is open', () => {
   renderWithProviders(buildModal('Sheet'), { toasts });
 
   expect(screen.getAllByText('Saved')).toHaveLength(1);
+});
+
+test('presents no second view controller for a nested modal on iOS', () => {
+  renderWithProviders(buildModal('Parent', buildModal('Child')));
+
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+});
+
+test('gives a nested modal its own window on Android', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  renderWithProviders(buildModal('Parent', buildModal('Child')));
+
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(2);
+});
+
+test('handles the escape gesture on a view that is not flattened', () => {
+  const onRequestClose = jest.fn();
+
+  renderWithProviders(<ModalLayer onRequestClose={onRequestClose} />);
+
+  const view = screen.UNSAFE_getByProps({ onAccessibilityEscape: onRequestClose });
+  expect(view.props.collapsable).toBe(false);
 });

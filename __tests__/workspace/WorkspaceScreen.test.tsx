@@ -78,3 +78,20 @@ test('explains an export that the server refuses as too large', async () => {
 
   expect(await screen.findByText(/too large for that format/)).toBeOnTheScreen();
 });
+
+test('shares no export that finishes while its cancelled sheet closes', async () => {
+  const platform = await openWorkspace();
+  await chooseMenuAction('Export');
+  const { moveFile } = platform.fileStorage;
+  jest.spyOn(platform.fileStorage, 'moveFile').mockImplementation(async (sourcePath, path) => {
+    await moveFile(sourcePath, path);
+    if (path.endsWith('.md')) {
+      await pressButton('Cancel');
+    }
+  });
+
+  await pressButton('List by frame');
+
+  await waitFor(() => expect(screen.queryAllByText('Cancel').length).toBe(0));
+  expect(platform.sharedFiles).toEqual([]);
+});

@@ -69,7 +69,7 @@ export function SessionNavigator({
   return (
     <AccountProviders key={account.accountKey} account={account}>
       <RootStack>
-        <Stack.Screen name="Home" component={HomeTabs} options={{ freezeOnBlur: true }} />
+        <Stack.Screen name="Home" component={HomeTabs} />
         {/* Swipe-back would take over strokes and pans. */}
         <Stack.Screen
           name="Workspace"

@@ -4,7 +4,10 @@ import { Keyboard } from 'react-native';
 export function useIsKeyboardVisible(): boolean {
   const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());
   useEffect(() => {
+    // Only iOS sends the `Will` events, with which the layout changes while the keyboard moves.
     const subscriptions = [
+      Keyboard.addListener('keyboardWillShow', () => setIsVisible(true)),
+      Keyboard.addListener('keyboardWillHide', () => setIsVisible(false)),
       Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
       Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
     ];

@@ -4,6 +4,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { makeStyles } from '../theme/makeStyles';
 import { ModalLayer } from './ModalLayer';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -55,6 +56,12 @@ function SheetPanel({
 }: BottomSheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const windowPadding = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  const paddingBottom = useIsKeyboardVisible() ? 0 : insets.bottom;
   const progress = useTransitionProgress(isVisible);
   const dragOffset = useSharedValue(0);
   const dragGesture = usePanGesture({
@@ -76,14 +83,14 @@ function SheetPanel({
   }));
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.window, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.window, windowPadding]}>
       <Scrim opacity={progress} onPress={onClose} />
       <Animated.View
         style={[
           styles.sheet,
           isFullHeight && styles.fill,
           !isVisible && styles.inert,
-          { paddingBottom: insets.bottom },
+          { paddingBottom },
           slideStyle,
         ]}
       >

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../theme/makeStyles';
 import { Button } from './Button';
 import { FieldMessage } from './FieldMessage';
@@ -52,11 +53,12 @@ function DialogPanel({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const progress = useTransitionProgress(isVisible);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
   return (
-    <View style={styles.window}>
+    <View style={[styles.window, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <Scrim opacity={progress} onPress={onCancel} />
       <Animated.View
         role="alertdialog"
@@ -93,11 +95,17 @@ function DialogPanel({
 }
 
 const useStyles = makeStyles(({ colors, radii, spacing }) => ({
-  window: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  window: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+  },
   dialog: {
     flexShrink: 1,
     width: '100%',
     maxWidth: 340,
+    marginVertical: spacing.md,
     borderWidth: 1,
     borderColor: colors.divider,
     borderRadius: radii.lg,

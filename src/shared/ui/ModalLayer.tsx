@@ -1,8 +1,11 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { FullWindowOverlay } from 'react-native-screens';
 import { ModalQueueProvider, createModalQueue, useIsFirstInModalQueue } from './modalQueue';
 import { ToastHost } from './ToastHost';
+
+const IsNestedContext = createContext(false);
 
 interface ModalLayerProps {
   children: ReactNode;
@@ -21,6 +24,25 @@ export function ModalLayer({ children, onRequestClose }: ModalLayerProps): React
     return null;
   }
   return (
+    <ModalWindow onRequestClose={onRequestClose}>
+      {/* An Android modal is outside the app's gesture root. A flattened iOS view gets no escape gesture. */}
+      <GestureHandlerRootView collapsable={false} onAccessibilityEscape={onRequestClose}>
+        <ModalQueueProvider value={nestedQueue}>
+          {children}
+          <ToastHost edge="top" />
+        </ModalQueueProvider>
+      </GestureHandlerRootView>
+    </ModalWindow>
+  );
+}
+
+function ModalWindow({ children, onRequestClose }: ModalLayerProps): ReactElement {
+  const isNested = useContext(IsNestedContext);
+  // An iOS Modal that closes while it presents another one stays, invisible, and blocks all touches.
+  if (isNested && Platform.OS === 'ios') {
+    return <FullWindowOverlay>{children}</FullWindowOverlay>;
+  }
+  return (
     <Modal
       transparent
       statusBarTranslucent
@@ -28,13 +50,7 @@ export function ModalLayer({ children, onRequestClose }: ModalLayerProps): React
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onRequestClose}
     >
-      {/* On Android a modal is a separate window, outside the app's gesture root. */}
-      <GestureHandlerRootView onAccessibilityEscape={onRequestClose}>
-        <ModalQueueProvider value={nestedQueue}>
-          {children}
-          <ToastHost edge="top" />
-        </ModalQueueProvider>
-      </GestureHandlerRootView>
+      <IsNestedContext value>{children}</IsNestedContext>
     </Modal>
   );
 }

@@ -9,6 +9,7 @@ import { FieldMessage } from './FieldMessage';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { MAX_FONT_SCALE, Text } from './Text';
+import { useAutoFocus } from './useAutoFocus';
 
 const MULTILINE_MIN_HEIGHT = 120;
 
@@ -43,6 +44,7 @@ export function TextField({
   const styles = useStyles();
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const focusProps = useAutoFocus(inputProps);
   const { multiline, value, onChangeText } = inputProps;
   const hasError = Boolean(errorMessage);
   const detailColor = hasError ? 'error' : 'foregroundSubtle';
@@ -85,6 +87,7 @@ export function TextField({
           placeholderTextColor={colors.foregroundSubtle}
           cursorColor={colors.primary}
           {...inputProps}
+          {...focusProps}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, multiline && styles.multilineInput]}

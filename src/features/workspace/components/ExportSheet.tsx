@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { makeStyles } from '../../../shared/theme/makeStyles';
 import { useTheme } from '../../../shared/theme/ThemeProvider';
 import { Banner } from '../../../shared/ui/Banner';
@@ -27,31 +28,40 @@ export function ExportSheet({ workspace, isVisible, onClose }: ExportSheetProps)
       title={t('export.title')}
       footer={<Button variant="secondary" label={t('common:cancel')} onPress={onClose} />}
     >
-      <ExportContent workspace={workspace} onClose={onClose} />
+      <ExportContent workspace={workspace} isVisible={isVisible} onClose={onClose} />
     </BottomSheet>
   );
 }
 
-function ExportContent({ workspace, onClose }: Omit<ExportSheetProps, 'isVisible'>): ReactElement {
+function ExportProgress({ progress }: { progress: number | null }): ReactElement {
   const { t } = useTranslation('workspace');
   const styles = useStyles();
   const { colors } = useTheme();
-  const { isRunning, progress, errorMessage, startExport } = useExport(workspace, onClose);
+  const statusText = t(progress === null ? 'export.preparing' : 'export.downloading');
+  useAnnouncement(statusText);
+
+  return (
+    <View style={styles.progressArea}>
+      {progress === null ? (
+        <ActivityIndicator color={colors.primary} />
+      ) : (
+        <ProgressBar progress={progress} label={statusText} />
+      )}
+      <Text color="foregroundSubtle">{statusText}</Text>
+    </View>
+  );
+}
+
+function ExportContent({ workspace, isVisible, onClose }: ExportSheetProps): ReactElement {
+  const styles = useStyles();
+  const { isRunning, progress, errorMessage, startExport } = useExport(
+    workspace,
+    isVisible,
+    onClose,
+  );
 
   if (isRunning) {
-    const statusText = progress === null ? t('export.preparing') : t('export.downloading');
-    return (
-      <View style={styles.progressArea}>
-        {progress === null ? (
-          <ActivityIndicator color={colors.primary} />
-        ) : (
-          <ProgressBar progress={progress} label={statusText} />
-        )}
-        <Text color="foregroundSubtle" aria-live="polite">
-          {statusText}
-        </Text>
-      </View>
-    );
+    return <ExportProgress progress={progress} />;
   }
   return (
     <>

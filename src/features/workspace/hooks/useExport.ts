@@ -32,12 +32,18 @@ function describeExportError(error: Error, t: TFunction<'workspace'>): string {
   return error.response.status === 413 ? t('export.errors.tooLarge') : t('export.errors.server');
 }
 
-/** Creates an export and passes it to the share sheet. Unmounting cancels it. */
-export function useExport(workspace: Workspace, onShared: () => void): ExportTask {
+/**
+ * Creates an export and passes it to the share sheet. It is cancelled as soon as `isVisible` is
+ * false, because an iOS modal that unmounts under a share sheet stays and blocks all touches.
+ */
+export function useExport(
+  workspace: Workspace,
+  isVisible: boolean,
+  onShared: () => void,
+): ExportTask {
   const { t, i18n } = useTranslation('workspace');
   const [progress, setProgress] = useState<number | null>(null);
   const abortController = useRef<AbortController>(null);
-  useEffect(() => () => abortController.current?.abort(), []);
   const { session, canvas, documents } = workspace;
 
   async function createFile(
@@ -76,7 +82,15 @@ export function useExport(workspace: Workspace, onShared: () => void): ExportTas
     }
   }
 
-  const { mutate, isPending, error } = useMutation({ mutationFn: shareExport });
+  const { mutate, reset, isPending, error } = useMutation({ mutationFn: shareExport });
+  useEffect(
+    () => () => {
+      abortController.current?.abort();
+      reset();
+    },
+    [isVisible, reset],
+  );
+
   return {
     isRunning: isPending,
     progress,
