@@ -8,6 +8,11 @@ const KEYBOARD_HEIGHT = 320;
 
 test.use({ serverOptions: { hasSampleProjects: true } });
 
+async function openSampleProject(phone: Phone): Promise<void> {
+  await phone.openProject(PROJECT_NAME);
+  await phone.page.getByTestId('canvas').locator('image').first().waitFor();
+}
+
 /** Shrinks the page as the keyboard shrinks the Workspace. */
 async function captureAboveKeyboard(phone: Phone, name: string): Promise<void> {
   const { page } = phone;
@@ -20,7 +25,7 @@ async function captureAboveKeyboard(phone: Phone, name: string): Promise<void> {
 test('tool panels', async ({ openPhone }) => {
   const phone = await openPhone(TEST_ACCOUNTS.owner);
   const { t, page } = phone;
-  await phone.openProject(PROJECT_NAME);
+  await openSampleProject(phone);
 
   await phone.tapButton(t('editor:tools.shape'));
   await captureScreenshot(phone, 'editor-shape-panel');
@@ -47,7 +52,7 @@ test('tool panels', async ({ openPhone }) => {
 test('selection and text editing', async ({ openPhone }) => {
   const phone = await openPhone(TEST_ACCOUNTS.owner);
   const { t } = phone;
-  await phone.openProject(PROJECT_NAME);
+  await openSampleProject(phone);
 
   await phone.touchscreen.tapPoint(await phone.getCenter(phone.getCanvasText('Fix the ten')));
   await captureScreenshot(phone, 'editor-selection');
@@ -90,6 +95,6 @@ test('empty project, many notes and Arrange', async ({ openPhone, server }) => {
 
 test('viewer', async ({ openPhone }) => {
   const phone = await openPhone(TEST_ACCOUNTS.viewer);
-  await phone.openProject(PROJECT_NAME);
+  await openSampleProject(phone);
   await captureScreenshot(phone, 'editor-view-only');
 });
