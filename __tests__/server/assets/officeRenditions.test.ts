@@ -1,8 +1,10 @@
+import { execFile } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, writeFile } from 'node:fs/promises';
+import { mkdtemp, readFile, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import { MIME_TYPE_BY_EXTENSION } from '@inkhall/core/protocol/assets';
 import { convertOfficeToPdf } from '@inkhall/server/assets/convertOfficeToPdf';
 import { PDFDocument } from 'pdf-lib';
@@ -11,12 +13,13 @@ import { buildPng } from '../../documents/fixtures/imageFiles';
 import { buildDocx, buildPptx, buildXlsx } from '../../documents/fixtures/officeFiles';
 import { createFileClient } from './fileClient';
 
-let server, client, projectId;
+let server, client, projectId, png;
 
 beforeAll(async () => {
   server = await startStandInServer();
   client = await createFileClient(server);
   projectId = (await server.seedProject()).project.id;
+  png = await buildPng();
 });
 
 afterEach(() => jest.restoreAllMocks());
@@ -34,6 +37,18 @@ async function writeTemporaryFile(fileName, bytes) {
   const filePath = path.join(await mkdtemp(path.join(tmpdir(), 'office-')), fileName);
   await writeFile(filePath, bytes);
   return filePath;
+}
+
+/** Returns `buildDocx(linkedImageUrl)` in the binary Word format. */
+async function buildDoc(linkedImageUrl) {
+  const directory = path.dirname(
+    await writeTemporaryFile('linked.docx', buildDocx(linkedImageUrl)),
+  );
+  const profileArgument = `-env:UserInstallation=file://${directory}/profile`;
+  await promisify(execFile)('soffice', [profileArgument, '--convert-to', 'doc', 'linked.docx'], {
+    cwd: directory,
+  });
+  return readFile(path.join(directory, 'linked.doc'));
 }
 
 async function convertDocx(signal) {
@@ -56,23 +71,32 @@ test.each([
   expect((await PDFDocument.load(rendition)).getPageCount()).toBe(1);
 });
 
-test('does not request an image that a document links to', async () => {
-  const handleRequest = jest.fn((_request, response) => response.end());
-  const imageHost = createServer(handleRequest).listen(0, '127.0.0.1');
-  await once(imageHost, 'listening');
-  const docx = buildDocx(`http://127.0.0.1:${imageHost.address().port}/logo.png`);
+describe.each([
+  ['Linked.docx', buildDocx],
+  ['Linked.doc', buildDoc],
+])('%s', (fileName, buildLinkedFile) => {
+  test('causes no request to the URL that it links to', async () => {
+    const imageHost = createServer((_request, response) => response.end(png)).listen(
+      0,
+      '127.0.0.1',
+    );
+    await once(imageHost, 'listening');
+    const bytes = await buildLinkedFile(`http://127.0.0.1:${imageHost.address().port}/logo.png`);
+    const handleConnection = jest.fn();
+    imageHost.on('connection', handleConnection);
 
-  await fetchRendition('Linked.docx', docx).finally(() => imageHost.close());
+    await fetchRendition(fileName, bytes).finally(() => imageHost.close());
 
-  expect(handleRequest).not.toHaveBeenCalled();
-});
+    expect(handleConnection).not.toHaveBeenCalled();
+  });
 
-test('does not embed a local file that a document links to', async () => {
-  const imagePath = await writeTemporaryFile('private.png', await buildPng());
+  test('does not embed the local file that it links to', async () => {
+    const imagePath = await writeTemporaryFile('private.png', png);
 
-  const rendition = await fetchRendition('Linked.docx', buildDocx(`file://${imagePath}`));
+    const rendition = await fetchRendition(fileName, await buildLinkedFile(`file://${imagePath}`));
 
-  expect(rendition.toString('latin1')).not.toMatch(/\/Subtype\s*\/Image/);
+    expect(rendition.toString('latin1')).not.toMatch(/\/Subtype\s*\/Image/);
+  });
 });
 
 test('kills LibreOffice at its timeout', async () => {
