@@ -41,16 +41,19 @@ export class OidcProvider implements IdentityProvider {
     if (!claims) {
       throw new Error('Token response has no id_token');
     }
-    // Some providers release the email only through the UserInfo endpoint.
-    const requiresUserInfo = !claims.email && configuration.serverMetadata().userinfo_endpoint;
+    // Some providers release the email, or its verification, only through the UserInfo endpoint.
+    const hasEmailClaims = claims.email !== undefined && claims.email_verified !== undefined;
+    const requiresUserInfo = !hasEmailClaims && configuration.serverMetadata().userinfo_endpoint;
     const profile = requiresUserInfo
       ? await oidc.fetchUserInfo(configuration, tokens.access_token, claims.sub)
       : claims;
     const email = storableEmailSchema.safeParse(profile.email).data;
+    // Some providers send the boolean as a string.
+    const isEmailVerified = String(profile.email_verified) === 'true';
     return {
       issuer: claims.iss,
       subject: claims.sub,
-      verifiedEmail: profile.email_verified === true ? email : undefined,
+      verifiedEmail: isEmailVerified ? email : undefined,
       displayName: displayNameSchema.safeParse(profile.name).data,
     };
   }
