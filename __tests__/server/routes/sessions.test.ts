@@ -115,6 +115,19 @@ describe('login rate limits', () => {
     expect(countStatuses(responses)).toEqual({ 401: MAX_FAILURES_PER_EMAIL_AND_ADDRESS, 429: 5 });
   });
 
+  test('admit concurrent correct logins to a shared account', async () => {
+    const { email } = await server.createAccount();
+    const loginCount = 3 * MAX_FAILURES_PER_EMAIL_AND_ADDRESS;
+    // Open connections let the logins arrive together.
+    await Promise.all(range(loginCount).map(() => server.anonymous.get('/ready')));
+
+    const responses = await Promise.all(
+      range(loginCount).map(() => postLogin(email, TEST_PASSWORD)),
+    );
+
+    expect(countStatuses(responses)).toEqual({ 200: loginCount });
+  });
+
   test('refuse even the correct password until Retry-After has passed', async () => {
     await failLogins(MAX_FAILURES_PER_EMAIL_AND_ADDRESS);
 

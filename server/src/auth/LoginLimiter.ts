@@ -1,6 +1,7 @@
 import { normalizeIP } from '@fastify/rate-limit';
 import { loginRequestSchema } from '@inkhall/core/protocol/accounts';
 import type { FastifyRequest } from 'fastify';
+import pLimit from 'p-limit';
 import { HttpError } from '../http/HttpError';
 import type { App } from '../http/types';
 
@@ -9,6 +10,8 @@ export const MAX_FAILURES_PER_EMAIL_AND_ADDRESS = 10;
 export const MAX_FAILURES_PER_EMAIL = 50;
 /** Five mistakes each for 200 people behind one address. */
 const MAX_FAILURES_PER_ADDRESS = 1_000;
+/** Leaves one of libuv's four threads for files and compression while many people sign in. */
+const MAX_CONCURRENT_ATTEMPTS = 3;
 
 type Counter = ReturnType<App['createRateLimit']>;
 
@@ -25,11 +28,12 @@ function getEmailAndAddress(request: FastifyRequest): string {
 }
 
 /**
- * Limits failed logins. An attempt is counted before the password is checked and refunded
- * when it succeeds, so that concurrent attempts cannot pass the limit together.
+ * Limits failed logins. An attempt is counted when it starts and refunded when it succeeds, so
+ * that concurrent attempts cannot pass the limit together. A waiting attempt is not yet counted.
  */
 export class LoginLimiter {
   private readonly counters: Counter[];
+  private readonly limitConcurrency = pLimit(MAX_CONCURRENT_ATTEMPTS);
 
   constructor(app: App) {
     // The address comes first, so that a blocked one cannot evict entries of the other counters.
@@ -40,8 +44,20 @@ export class LoginLimiter {
     ].map(limit => app.createRateLimit({ ...limit, timeWindow: WINDOW_MS }));
   }
 
+  /** Returns the result of `verifyCredentials`, or throws 429 without calling it. */
+  runAttempt(request: FastifyRequest, verifyCredentials: () => Promise<boolean>): Promise<boolean> {
+    return this.limitConcurrency(async () => {
+      await this.countAttempt(request);
+      const isAccepted = await verifyCredentials();
+      if (isAccepted) {
+        await this.refundAttempt(request, this.counters);
+      }
+      return isAccepted;
+    });
+  }
+
   /** Throws 429 when a limit is reached. A refused attempt is not counted. */
-  async countAttempt(request: FastifyRequest): Promise<void> {
+  private async countAttempt(request: FastifyRequest): Promise<void> {
     for (const [index, counter] of this.counters.entries()) {
       const state = await counter(request);
       if (!state.isAllowed && state.isExceeded) {
@@ -55,7 +71,7 @@ export class LoginLimiter {
     }
   }
 
-  async refundAttempt(request: FastifyRequest, counters = this.counters): Promise<void> {
+  private async refundAttempt(request: FastifyRequest, counters: Counter[]): Promise<void> {
     await Promise.all(counters.map(counter => counter(request, { refund: true })));
   }
 }

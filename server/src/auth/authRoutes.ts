@@ -18,13 +18,15 @@ export function registerAuthRoutes(app: App, context: ServerContext): void {
   const loginLimiter = new LoginLimiter(app);
 
   app.post(`${AUTH_PATH}/login`, { schema: loginSchema }, async request => {
-    const user = await store.users.findByEmail(request.body.email);
-    await loginLimiter.countAttempt(request);
-    const isPasswordValid = await verifyPassword(request.body.password, user?.passwordHash ?? null);
-    if (!user || user.isDisabled || !isPasswordValid) {
+    const { email, password } = request.body;
+    const user = await store.users.findByEmail(email);
+    const passwordHash = user && !user.isDisabled ? user.passwordHash : null;
+    const isAccepted = await loginLimiter.runAttempt(request, () =>
+      verifyPassword(password, passwordHash),
+    );
+    if (!user || !isAccepted) {
       throw new HttpError('invalid_credentials', 'email or password is incorrect');
     }
-    await loginLimiter.refundAttempt(request);
     return startSession(context, user);
   });
 
