@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import {
   CAPABILITIES_PATH,
   DATA_EPOCH_HEADER,
@@ -6,6 +7,7 @@ import {
 import { MAX_FEEDBACK_PER_HOUR } from '@inkhall/server/feedback/feedbackRoutes';
 import { removeBasePath } from '@inkhall/server/http/paths';
 import { range } from 'es-toolkit';
+import { WebSocket } from 'ws';
 import { executeSql } from '../../../dev/server/temporaryDatabase';
 import { TEST_ACCOUNTS, TEST_PASSWORD } from '../../../dev/server/testAccounts';
 import { buildNote } from '../../support/factories';
@@ -129,6 +131,12 @@ describe('feedback', () => {
     expect(await server.store.feedback.findLog(data.id)).toBe('started\uFFFD\uFFFD');
   });
 
+  test('ignores a field that it does not know', async () => {
+    const { status } = await postFeedback({ logAttached: 'true', log: new File(['a'], 'log.txt') });
+
+    expect(status).toBe(201);
+  });
+
   test.each([{ text: ' ' }, { text: 'a\0b' }, { appVersion: '' }])('refuses %j', async parts => {
     expect((await postFeedback(parts)).status).toBe(422);
   });
@@ -166,6 +174,15 @@ describe('log', () => {
     for (const secret of [accessToken, refreshToken, TEST_PASSWORD]) {
       expect(logLines.join()).not.toContain(secret);
     }
+  });
+
+  test('holds no token of a socket that is opened on an HTTP route', async () => {
+    const socket = new WebSocket(`${server.baseUrl}${CAPABILITIES_PATH}?token=secret`, {
+      ca: server.caCertificatePem,
+    });
+    await once(socket, 'close');
+
+    expect(logLines.join()).not.toContain('secret');
   });
 });
 

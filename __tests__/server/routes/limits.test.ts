@@ -68,6 +68,12 @@ describe.each([
     sendRequest: byteCount => postFeedback({ log: new File(['a'.repeat(byteCount)], 'log.txt') }),
   },
   {
+    name: 'MAX_LOG_BYTES',
+    limit: MAX_LOG_BYTES,
+    status: 413,
+    sendRequest: byteCount => postFeedback({ log: 'a'.repeat(byteCount) }),
+  },
+  {
     name: 'MAX_ITEM_TEXT_LENGTH',
     limit: MAX_ITEM_TEXT_LENGTH,
     status: 422,

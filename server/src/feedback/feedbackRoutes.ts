@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { text as readText } from 'node:stream/consumers';
 import type { RateLimitOptions } from '@fastify/rate-limit';
 import { feedbackTextSchema, type Feedback } from '@inkhall/core/protocol/feedback';
 import type { FastifyRequest } from 'fastify';
@@ -6,12 +7,14 @@ import { z } from 'zod';
 import { getCaller } from '../auth/authentication';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/HttpError';
+import { readMultipartBody } from '../http/multipartBody';
 import type { App } from '../http/types';
 import { storableTextSchema } from '../store/storableText';
 
 export const MAX_LOG_BYTES = 2 * 1024 * 1024;
 export const MAX_FEEDBACK_PER_HOUR = 60;
 const MAX_APP_VERSION_LENGTH = 100;
+const MULTIPART_LIMITS = { parts: 8, fileSize: MAX_LOG_BYTES, fieldSize: MAX_LOG_BYTES };
 
 const formSchema = z.object({
   // Browsers and the form-data standard send each line break as CRLF, which would count twice.
@@ -33,26 +36,22 @@ const rateLimit: RateLimitOptions = {
     new HttpError('rate_limited', `user exceeds MAX_FEEDBACK_PER_HOUR ${max}`, ttl),
 };
 
-/** Sets `request.body` to the multipart form, with a file as its text, so that the route schema validates it. */
-async function parseForm(request: FastifyRequest): Promise<void> {
-  if (!request.isMultipart()) {
-    throw new HttpError('unsupported_type', 'Content-Type must be multipart/form-data');
-  }
-  const limits = { fileSize: MAX_LOG_BYTES, parts: Object.keys(formSchema.shape).length };
+/** Returns the parts of the multipart body by name, with a file as its text. */
+async function readParts(request: FastifyRequest): Promise<Record<string, unknown>> {
   const valuesByName = new Map<string, unknown>();
-  try {
-    for await (const part of request.parts({ limits })) {
-      valuesByName.set(
-        part.fieldname,
-        part.type === 'file' ? (await part.toBuffer()).toString() : part.value,
-      );
+  for await (const part of request.parts({ limits: MULTIPART_LIMITS })) {
+    const isFile = part.type === 'file';
+    valuesByName.set(part.fieldname, isFile ? await readText(part.file) : part.value);
+    if (isFile ? part.file.truncated : part.valueTruncated) {
+      throw new HttpError('too_large', `${part.fieldname} exceeds MAX_LOG_BYTES ${MAX_LOG_BYTES}`);
     }
-  } catch (error) {
-    throw error instanceof request.server.multipartErrors.RequestFileTooLargeError
-      ? new HttpError('too_large', `log exceeds MAX_LOG_BYTES ${MAX_LOG_BYTES}`)
-      : new HttpError('invalid_request', `Malformed multipart body: ${String(error)}`);
   }
-  request.body = Object.fromEntries(valuesByName);
+  return Object.fromEntries(valuesByName);
+}
+
+/** Sets `request.body`, so that the route schema validates the form. */
+async function parseForm(request: FastifyRequest): Promise<void> {
+  request.body = await readMultipartBody(request, () => readParts(request));
 }
 
 export function registerFeedbackRoutes(app: App, { store }: ServerContext): void {

@@ -40,6 +40,8 @@ export function createLoggingOptions(
       ...settings,
       serializers: {
         req: ({ method, url, ip }) => ({ method, path: removeQueryString(url), ip }),
+        // @fastify/websocket logs the URL of an upgrade to an HTTP route under this key.
+        path: removeQueryString,
         // The other properties of a database error quote rows, which hold board content.
         err: ({ name, code, message, stack = '' }) => ({ type: name, code, message, stack }),
       },
