@@ -7,10 +7,7 @@ import type { StandInOptions } from './startStandInServer';
 const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(8443),
   DEV_HOST: z.string().optional(),
-  DEV_DATA_DIR: z
-    .string()
-
-    .default(path.join(__dirname, '..', '.data')),
+  DEV_DATA_DIR: z.string().default(path.join(__dirname, '..', '.data')),
   DEV_DATABASE_URL: z.string().optional(),
 });
 

@@ -158,6 +158,10 @@ describe('projects', () => {
     expect(output).not.toContain(activeProject.id);
   });
 
+  test('list identifies the owner by email', async () => {
+    expect(await runAdmin('project list')).toContain(`${owner.email}  Test project`);
+  });
+
   test('list escapes control characters in a name', async () => {
     await server.seedProject({ name: 'a\u001B[2J\nb' });
 
@@ -181,6 +185,13 @@ describe('projects', () => {
       'owner@example.com   editor  Maya Chen',
       'viewer@example.com  viewer  Amara Okafor',
     ]);
+  });
+
+  test.each([
+    [`member remove :id ${TEST_ACCOUNTS.new.email}`, 'is not a member'],
+    ['project restore :id', 'is not deleted'],
+  ])('reports that "%s" changes nothing', async (commandLine, expectedMessage) => {
+    expect(await runAdmin(commandLine.replace(':id', projectId))).toContain(expectedMessage);
   });
 
   test.each([

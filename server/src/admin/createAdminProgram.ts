@@ -42,7 +42,7 @@ export function createAdminProgram(terminal: Terminal): Command {
   addProjectCommands(program, bindAction);
   addMemberCommands(program, bindAction);
   addFeedbackCommands(program, bindAction);
-  addPinCommands(program, bindAction);
+  addPinCommands(program, bindAction, terminal.printOutput);
   program
     .command('start-epoch')
     .description('make every phone reload its projects, after a restore')

@@ -41,6 +41,10 @@ async function removeMember(
   const project = await requireProject(store, projectId);
   const user = await requireUser(store, email);
   assertNotOwner(project, user);
+  const members = await store.members.listByProject(project.id);
+  if (!members.some(member => member.userId === user.id)) {
+    return `${user.email} is not a member of project ${project.id}`;
+  }
   await store.members.delete(project.id, user.id);
   return `Removed ${user.email} from project ${project.id}`;
 }

@@ -29,7 +29,8 @@ async function listPins({ store, variables }: AdminContext): Promise<string> {
   return formatTable(['PIN', 'SETTING', 'PUBLISHED', 'FINGERPRINT'], rows);
 }
 
-function computeFilePin(_context: AdminContext, filePath: string): Promise<string> {
+/** Needs no database, so that it also runs on the machine that holds an offline key. */
+function computeFilePin(filePath: string): Promise<string> {
   return applySetting('pem-file', async () => computePin(await readFile(filePath, 'utf8')));
 }
 
@@ -39,7 +40,11 @@ async function checkCertificate({ store, variables }: AdminContext): Promise<str
   return 'The configured key is accepted';
 }
 
-export function addPinCommands(program: Command, bindAction: BindAction): void {
+export function addPinCommands(
+  program: Command,
+  bindAction: BindAction,
+  printOutput: (text: string) => void,
+): void {
   const pin = program.command('pin').description('inspect the keys that phones pin');
 
   pin
@@ -49,7 +54,7 @@ export function addPinCommands(program: Command, bindAction: BindAction): void {
   pin
     .command('compute <pem-file>')
     .description('print the pin of a certificate or key')
-    .action(bindAction(computeFilePin));
+    .action(async (filePath: string) => printOutput(await computeFilePin(filePath)));
   pin
     .command('check')
     .description('fail when phones would refuse the key of TLS_CERT_FILE')

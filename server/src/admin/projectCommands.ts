@@ -7,13 +7,14 @@ async function listProjects(
   { store }: AdminContext,
   options: { deleted?: boolean },
 ): Promise<string> {
+  const emailsByUserId = new Map((await store.users.listAll()).map(user => [user.id, user.email]));
   const rows = (await store.projects.listAll())
     .filter(project => project.deleted || !options.deleted)
     .map(project => [
       project.id,
       project.deleted ? 'deleted' : 'active',
       project.updatedAt,
-      project.ownerName,
+      emailsByUserId.get(project.ownerId) ?? project.ownerName,
       project.name,
     ]);
   return formatTable(['ID', 'STATE', 'EDITED', 'OWNER', 'NAME'], rows);
@@ -21,6 +22,9 @@ async function listProjects(
 
 async function restoreProject({ store }: AdminContext, projectId: string): Promise<string> {
   const project = await requireProject(store, projectId);
+  if (!project.deleted) {
+    return `Project ${project.id} is not deleted`;
+  }
   await store.projects.update(project.id, { deleted: false });
   return `Restored project ${project.id}`;
 }
