@@ -19,6 +19,11 @@ test.each([
     'a malformed stroke point',
     buildStroke({ content: { points: [[0, 'x', 1]], color: '#000000', width: 2 } }),
   ],
+  ['a strokeWidth past MAX_COORDINATE', buildShape({ style: { strokeWidth: Number.MAX_VALUE } })],
+  [
+    'a stroke width past MAX_COORDINATE',
+    buildStroke({ content: { points: [[0, 0, 1]], color: '#000000', width: Number.MAX_VALUE } }),
+  ],
 ])('classifies %s as unsupported', (_description, item) => {
   expect(classifyItem(item).type).toBe('unsupported');
 });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { uploadStateSchema } from './assets';
 import type { CanvasItem } from './items';
+import { MAX_COORDINATE } from './limits';
 
 export type StrokePoint = [x: number, y: number, pressure: number];
 
@@ -18,6 +19,8 @@ const strokePointsSchema = z.custom<StrokePoint[]>(
   value => Array.isArray(value) && value.length > 0 && value.every(isStrokePoint),
 );
 
+/** A line's width extends the bounds of the whole board, which must stay finite. */
+const lineWidthSchema = z.number().max(MAX_COORDINATE);
 const arrowPointSchema = z.tuple([z.number(), z.number()]);
 const baseStyleSchema = z.object({ locked: z.boolean().nullish() });
 
@@ -27,7 +30,7 @@ const knownBodySchema = z.discriminatedUnion('type', [
     content: z.object({
       points: strokePointsSchema,
       color: z.string(),
-      width: z.number().positive(),
+      width: lineWidthSchema.positive(),
     }),
     style: baseStyleSchema.extend({ opacity: z.number().nullish() }),
   }),
@@ -58,7 +61,7 @@ const knownBodySchema = z.discriminatedUnion('type', [
     ]),
     style: baseStyleSchema.extend({
       strokeColor: z.string().nullish(),
-      strokeWidth: z.number().nonnegative().nullish(),
+      strokeWidth: lineWidthSchema.nonnegative().nullish(),
       fillColor: z.string().nullish(),
     }),
   }),
