@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { TEST_ACCOUNTS } from '../../dev/server/testAccounts';
-import { CURSOR_IDLE_TIMEOUT_MS } from '../../src/features/presence/hooks/useCursorStyle';
+import { CURSOR_IDLE_TIMEOUT_MS } from '../../src/features/presence/peers/Roster';
 import { MAX_CURSORS } from '../../src/features/presence/peers/selectCursorPeers';
 import { buildPreviewMessage } from '../server/realtime/messages';
 import { PROJECT_ID, buildNote } from '../support/factories';
@@ -144,22 +144,40 @@ test('someone who has not touched the canvas has an avatar but no cursor', async
 });
 
 describe('with more than MAX_CURSORS peers', () => {
-  beforeEach(async () => {
+  async function addIdlePeers(presenceOverrides = {}) {
     for (let index = 0; index < MAX_CURSORS; index++) {
       await fixture.addPeer(
-        { ...editor, id: randomUUID(), displayName: 'Off screen' },
-        { x: -5000 },
+        { ...editor, id: randomUUID(), displayName: 'Idle' },
+        presenceOverrides,
       );
     }
-    await fixture.addPeer(editor);
-  });
+  }
 
-  test('a cursor on screen replaces one that is off screen', () => {
+  test('a cursor on screen replaces one that is off screen', async () => {
+    await addIdlePeers();
+    await fixture.addPeer(editor, { x: 5000 });
+    await advanceClock(CURSOR_IDLE_TIMEOUT_MS);
+
+    fixture.moveCameraManually({ x: 5000, y: 0, zoom: 1 });
+    await advanceClock(1000);
+
     expect(queryAll('cursor')).toHaveLength(MAX_CURSORS);
     expect(queryAll('cursor').at(-1)).toHaveTextContent(editor.displayName);
   });
 
-  test('the top bar shows two avatars and counts the rest', () => {
+  test('a moving cursor replaces an idle one', async () => {
+    await addIdlePeers();
+
+    await fixture.addPeer(editor);
+
+    expect(queryAll('cursor').at(-1)).toHaveTextContent(editor.displayName);
+  });
+
+  test('the top bar shows two avatars and counts the rest', async () => {
+    await addIdlePeers();
+
+    await fixture.addPeer(editor);
+
     expect(queryAll('avatar')).toHaveLength(2);
     expect(
       screen.getByText(`+${MAX_CURSORS - 1}`, { includeHiddenElements: true }),

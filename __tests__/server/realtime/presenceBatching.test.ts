@@ -50,6 +50,16 @@ test('does not send a client a batch that holds only its own event', () => {
   expect(observer.listEvents()).toEqual([]);
 });
 
+test('treats a follow without connectionId as following nobody', () => {
+  const sender = joinMemoryRoom(rooms);
+  sender.sendMessage({ type: 'follow', connectionId: 'target' });
+
+  sender.sendMessage({ type: 'follow' });
+  sender.sendMessage(buildPresenceMessage());
+
+  expect(observer.listEvents()).toMatchObject([{ followedConnectionId: null }]);
+});
+
 test('stops its timer when no event is waiting', () => {
   sendCursors(joinClients(3));
 

@@ -90,10 +90,14 @@ export type StrokePreviewMessage = z.infer<typeof strokePreviewSchema>;
 
 const strokeCancelSchema = z.object({ type: z.literal('stroke_cancel'), itemId: idSchema });
 
+// A nullable key has a default, because some JSON encoders omit null values.
 export const clientMessageSchema = z.discriminatedUnion('type', [
   cursorSchema.extend({ type: z.literal('presence') }),
   z.object({ type: z.literal('enable_cursor_moves') }),
-  z.object({ type: z.literal('follow'), connectionId: relayedStringSchema.nullable() }),
+  z.object({
+    type: z.literal('follow'),
+    connectionId: relayedStringSchema.nullable().default(null),
+  }),
   strokePreviewSchema,
   strokeCancelSchema,
   z.object({ type: z.literal('present_start') }),
@@ -110,7 +114,7 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
     dataEpoch: z.string().nullish(),
     role: roleSchema,
     presence: z.array(presenceEventSchema),
-    presenter: peerSchema.nullable(),
+    presenter: peerSchema.nullable().default(null),
   }),
   z.object({
     type: z.literal('presence'),
@@ -126,7 +130,10 @@ export const serverMessageSchema = z.discriminatedUnion('type', [
     toRevision: revisionSchema,
     items: z.array(canvasItemSchema),
   }),
-  z.object({ type: z.literal('presenter_changed'), presenter: peerSchema.nullable() }),
+  z.object({
+    type: z.literal('presenter_changed'),
+    presenter: peerSchema.nullable().default(null),
+  }),
   z.object({ type: z.literal('already_presenting'), displayName: z.string() }),
   z.object({ type: z.literal('pong'), revision: revisionSchema, dataEpoch: z.string().nullish() }),
   z.object({ type: z.literal('project_changed'), project: projectSchema }),

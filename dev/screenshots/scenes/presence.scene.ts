@@ -72,6 +72,7 @@ test('cursors, following and presenting', async ({ openPhone, server }) => {
   const phone = await openPhone(TEST_ACCOUNTS.owner);
   const { t } = phone;
   await phone.openProject(PROJECT_NAME);
+  await phone.page.getByTestId('canvas').locator('image').first().waitFor();
   const priya = await joinAsColleague(server, TEST_ACCOUNTS.editor, { x: 205, y: 215 });
   const jonas = await joinAsColleague(server, COLLEAGUE_ACCOUNTS.jonas, { x: 100, y: 380 });
   const leo = await joinAsColleague(server, COLLEAGUE_ACCOUNTS.leo, { x: 350, y: 535 });

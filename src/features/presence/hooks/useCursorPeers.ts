@@ -7,15 +7,13 @@ import { selectCursorPeers } from '../peers/selectCursorPeers';
 const SELECTION_INTERVAL_MS = 1_000;
 
 /** Returns the peers whose cursors are drawn, and renders only when that set changes. */
-export function useCursorPeers({ account, canvas, roster }: PresenceController): PresentPeer[] {
+export function useCursorPeers(presence: PresenceController): PresentPeer[] {
   const [cursorPeers, setCursorPeers] = useState<PresentPeer[]>([]);
-  const ownUserId = account.user.id;
 
   useEffect(() => {
     let previousPeers: PresentPeer[] = [];
     function updateSelection(): void {
-      const visibleBounds = canvas.getVisibleBounds();
-      const peers = selectCursorPeers({ roster, ownUserId, visibleBounds, previousPeers });
+      const peers = selectCursorPeers(presence, previousPeers);
       if (!shallow(peers, previousPeers)) {
         previousPeers = peers;
         setCursorPeers(peers);
@@ -23,13 +21,13 @@ export function useCursorPeers({ account, canvas, roster }: PresenceController):
     }
 
     updateSelection();
-    const unsubscribe = roster.state.subscribe(updateSelection);
+    const unsubscribe = presence.roster.state.subscribe(updateSelection);
     const timer = setInterval(updateSelection, SELECTION_INTERVAL_MS);
     return () => {
       unsubscribe();
       clearInterval(timer);
     };
-  }, [canvas, ownUserId, roster]);
+  }, [presence]);
 
   return cursorPeers;
 }

@@ -12,10 +12,9 @@ import {
 } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import type { PresenceController } from '../createPresenceController';
-import type { Roster } from '../peers/Roster';
+import { CURSOR_IDLE_TIMEOUT_MS, type Roster } from '../peers/Roster';
 import { UpdateCadence } from '../peers/UpdateCadence';
 
-export const CURSOR_IDLE_TIMEOUT_MS = 3_000;
 const IDLE_OPACITY = 0.45;
 
 function getCursorPosition(roster: Roster, connectionId: string): Point {

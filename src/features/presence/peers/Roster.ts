@@ -10,6 +10,7 @@ import { createStore } from 'zustand';
 import { createEmitter } from '../../../shared/utils/emitter';
 import type { ProjectSession } from '../../sync/types';
 
+export const CURSOR_IDLE_TIMEOUT_MS = 3_000;
 const EXPIRY_CHECK_INTERVAL_MS = 500;
 
 const PEER_KEYS = [
@@ -39,6 +40,20 @@ interface RosterEntry {
   peer: PresentPeer;
   event: PresenceEvent;
   receivedAtMs: number;
+  movedAtMs: number;
+}
+
+/** `peer` keeps its identity while its fields are unchanged. */
+function buildEntry(event: PresenceEvent, previous: RosterEntry | undefined): RosterEntry {
+  const nowMs = performance.now();
+  const isSamePeer = previous && PEER_KEYS.every(key => previous.peer[key] === event[key]);
+  const isSamePosition = previous && previous.event.x === event.x && previous.event.y === event.y;
+  return {
+    peer: isSamePeer ? previous.peer : pick(event, PEER_KEYS),
+    event,
+    receivedAtMs: nowMs,
+    movedAtMs: isSamePosition ? previous.movedAtMs : nowMs,
+  };
 }
 
 /** Who is in the room. Movement goes to `events` and never to `state`, so it renders nothing. */
@@ -66,6 +81,11 @@ export class Roster {
 
   getLastEvent(connectionId: string): PresenceEvent | undefined {
     return this.entries.get(connectionId)?.event;
+  }
+
+  isCursorIdle(connectionId: string): boolean {
+    const movedAtMs = this.entries.get(connectionId)?.movedAtMs ?? -Infinity;
+    return performance.now() - movedAtMs >= CURSOR_IDLE_TIMEOUT_MS;
   }
 
   dispose(): void {
@@ -98,13 +118,11 @@ export class Roster {
   }
 
   private storeEvents(events: PresenceEvent[], ownConnectionId: string | null): void {
-    const receivedAtMs = performance.now();
     for (const event of events.filter(({ connectionId }) => connectionId !== ownConnectionId)) {
-      const knownPeer = this.entries.get(event.connectionId)?.peer;
-      const isUnchanged = knownPeer && PEER_KEYS.every(key => knownPeer[key] === event[key]);
-      const peer = isUnchanged ? knownPeer : pick(event, PEER_KEYS);
-      this.hasPeerChanges ||= !isUnchanged;
-      this.entries.set(event.connectionId, { peer, event, receivedAtMs });
+      const previousEntry = this.entries.get(event.connectionId);
+      const entry = buildEntry(event, previousEntry);
+      this.hasPeerChanges ||= entry.peer !== previousEntry?.peer;
+      this.entries.set(event.connectionId, entry);
       this.events.emit(event);
     }
   }
