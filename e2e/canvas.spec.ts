@@ -1,3 +1,4 @@
+import { INK_COLORS } from '@inkhall/core/design/palettes';
 import type { CanvasItem } from '@inkhall/core/protocol/items';
 import { expect } from '@playwright/test';
 import { buildNote } from '../__tests__/support/factories';
@@ -64,4 +65,37 @@ test('a project opens again where the user left it', async ({ phone }) => {
   await phone.openProject(PROJECT_NAME);
 
   await expect(phone.getButton('Zoom 50%')).toBeVisible();
+});
+
+test('a touch after a cancelled touch still reaches the tool', async ({ phone }) => {
+  await phone.touchscreen.pressFingers([EMPTY_POINT]);
+  await phone.devtools.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
+
+  await phone.touchscreen.tapPoint(await phone.getCenter(phone.getCanvasText(NOTE_TEXT)));
+
+  await expect(phone.getButton('Delete')).toBeVisible();
+});
+
+test('stylus pressure makes the stroke a filled outline', async ({ phone }) => {
+  const sendStylusEvent = (type: 'mousePressed' | 'mouseMoved' | 'mouseReleased', force: number) =>
+    phone.devtools.send('Input.dispatchMouseEvent', {
+      type,
+      x: 40 + force * 300,
+      y: 200,
+      force,
+      pointerType: 'pen',
+      button: 'left',
+      clickCount: 1,
+    });
+  await phone.tapButton('Pen');
+
+  await sendStylusEvent('mousePressed', 0.1);
+  for (const force of [0.2, 0.4, 0.6, 0.8]) {
+    await sendStylusEvent('mouseMoved', force);
+  }
+  await sendStylusEvent('mouseReleased', 0.8);
+
+  await expect(
+    phone.page.getByTestId('canvas-tile').locator(`path[fill="${INK_COLORS.black}"]`).first(),
+  ).toBeVisible();
 });

@@ -1,7 +1,6 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { difference, range } from 'es-toolkit';
 import { Profiler } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Path, TSpan } from 'react-native-svg';
 import { BackToContentButton } from '../../src/features/canvas/components/BackToContentButton';
@@ -9,25 +8,22 @@ import { CanvasView } from '../../src/features/canvas/components/CanvasView';
 import { ItemsOverlay } from '../../src/features/canvas/components/ItemsOverlay';
 import { LiveStroke } from '../../src/features/canvas/components/LiveStroke';
 import { SceneThumbnail } from '../../src/features/canvas/components/SceneThumbnail';
-import { createI18n } from '../../src/i18n/createI18n';
-import { createLogger } from '../../src/shared/logging/logger';
 import { parsePathPoints } from '../core/drawing/drawTestItems';
 import { buildNote, buildStroke, buildText, buildUnknownItem } from '../support/factories';
+import { renderWithProviders } from '../support/renderWithProviders';
 import { PHONE_SIZE } from './createTestCanvas';
 import { advanceUntilIdle, openTestCanvas } from './openTestCanvas';
 
-const i18n = createI18n('en', createLogger());
-
-function Providers({ children }) {
+function TestCanvasView(props) {
   return (
     <GestureHandlerRootView>
-      <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+      <CanvasView {...props} />
     </GestureHandlerRootView>
   );
 }
 
 function renderUntilIdle(element) {
-  render(element, { wrapper: Providers });
+  renderWithProviders(element);
   act(advanceUntilIdle);
 }
 
@@ -42,7 +38,7 @@ function getPathProps() {
 test('an unknown item reads "Not supported on this device"', async () => {
   const { canvas } = await openTestCanvas([buildUnknownItem({ x: 100, y: 200, w: 160, h: 190 })]);
 
-  renderUntilIdle(<CanvasView canvas={canvas} />);
+  renderUntilIdle(<TestCanvasView canvas={canvas} />);
 
   expect(getDrawnLines().join(' ')).toBe('Not supported on this device');
 });
@@ -50,7 +46,7 @@ test('an unknown item reads "Not supported on this device"', async () => {
 test('the native span of a line has an inlineSize, so the phone shapes its text', async () => {
   const { canvas } = await openTestCanvas([buildText({ x: 100, y: 200 })]);
 
-  renderUntilIdle(<CanvasView canvas={canvas} />);
+  renderUntilIdle(<TestCanvasView canvas={canvas} />);
 
   expect(screen.UNSAFE_getByType('RNSVGTSpan').props.inlineSize).toBeGreaterThan(40);
 });
@@ -63,9 +59,9 @@ test('with 5,000 strokes, a new point renders only the tail of the live stroke',
   canvas.scene.applyChanges(strokes, []);
   const points = range(2000).map(index => [20 + (index % 150) * 2, 100 + index / 4, 0.5]);
   const buildView = (pointCount: number) => (
-    <CanvasView canvas={canvas}>
+    <TestCanvasView canvas={canvas}>
       <LiveStroke canvas={canvas} points={points.slice(0, pointCount)} color="red" width={4} />
-    </CanvasView>
+    </TestCanvasView>
   );
   renderUntilIdle(buildView(1999));
   const previousPathProps = getPathProps();
@@ -82,9 +78,9 @@ test('a camera movement that needs no new tile causes no React commit', async ()
   const handleRender = jest.fn();
   renderUntilIdle(
     <Profiler id="canvas" onRender={handleRender}>
-      <CanvasView canvas={canvas}>
+      <TestCanvasView canvas={canvas}>
         <ItemsOverlay canvas={canvas} items={[buildNote({ x: 150, y: 400 })]} />
-      </CanvasView>
+      </TestCanvasView>
     </Profiler>,
   );
   handleRender.mockClear();

@@ -66,6 +66,17 @@ describe('two fingers', () => {
     expect(getDistance(canvas.toScreenPoint({ x: 0, y: 0 }), screenPoint)).toBeCloseTo(0);
   });
 
+  test('do not settle the camera while they rest on the screen', async () => {
+    const { canvas, initialCamera, pressPointer, movePointer } = await openTouchCanvas();
+    pressPointer(1, 100, 300);
+    pressPointer(2, 200, 300);
+
+    movePointer(2, 250, 300);
+    advanceUntilIdle();
+
+    expect(canvas.state.getState().settledCamera).toEqual(initialCamera);
+  });
+
   test('leave the camera at the last two-pointer event', async () => {
     const { canvas, pressPointer, movePointer, releasePointer } = await openTouchCanvas();
     pressPointer(1, 100, 300);

@@ -166,3 +166,25 @@ test('removing a note in the dark scheme recolours all of the stroke centred on 
   const colors = getPathColors(getTileCommands().flat());
   expect(colors.filter(color => color === DARK_INK_COLORS.black)).toHaveLength(3);
 });
+
+test('hiding a note reveals the item that it covered', async () => {
+  const note = buildNote({ x: 100, y: 220, w: 200, h: 200, z: 1 });
+  const { canvas, getTileTexts } = await openTiledCanvas([buildLabel('text'), note]);
+
+  canvas.setHiddenItemIds(new Set([note.id]));
+  advanceUntilIdle();
+
+  expect(getTileTexts()).toEqual(['text']);
+});
+
+test('a tile of thousands of items draws them in paint order', async () => {
+  const { canvas, getTileTexts } = await openTiledCanvas();
+  const labels = range(2500)
+    .map(index => (index * 7919) % 2500)
+    .map(z => buildLabel(String(z), { z }));
+
+  canvas.internals.renderer.redrawEntries(canvas.scene.applyChanges(labels, []));
+  advanceUntilIdle();
+
+  expect(getTileTexts()).toEqual(range(2500).map(String));
+});

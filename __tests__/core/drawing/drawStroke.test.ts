@@ -90,3 +90,12 @@ test('the part of a stroke far outside the surface is left out', () => {
 
   expect(getPointsBounds(parsePathPoints(data)).maxX).toBeLessThan(550);
 });
+
+test('an outline that exceeds float32 is not drawn', () => {
+  const points = [
+    [0, 0, 0.2],
+    [100, 0, 0.9],
+  ];
+
+  expect(drawTestItems([buildStrokeThrough(points, 1e40)])).toEqual([]);
+});

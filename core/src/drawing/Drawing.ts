@@ -29,7 +29,7 @@ export class Drawing {
 
   addPath(path: Path, paint: Paint): void {
     const cells = getCellRange(this.surface, path, (paint.strokeWidth ?? 0) / 2);
-    if (!cells) {
+    if (!cells || !path.isDrawable()) {
       return;
     }
     // Where translucent paths cross they darken, which one merged path would not do.

@@ -21,6 +21,10 @@ export class OcclusionGrid {
   /** Returns whether any part of the entry's item shows between those added before it. */
   addEntry(entry: SceneEntry): boolean {
     const { item } = entry;
+    // A frame shows around the edge of a pile, where cells count as covered.
+    if (item.type === 'frame') {
+      return true;
+    }
     const cells = getCellRange(this.surface, toSurfaceBounds(entry, this.surface), HAIRLINE_WIDTH);
     if (!cells || !this.hasUncoveredCell(cells)) {
       return false;

@@ -2,6 +2,8 @@ import type { Bounds, Point } from '../geometry/types';
 
 /** A twentieth of a point is below what any screen shows, and keeps path data short. */
 const STEPS_PER_POINT = 20;
+/** Far beyond any valid item at any zoom, and far within float32. */
+const MAX_EXTENT = 1e12;
 
 function roundCoordinate(coordinate: number): number {
   return Math.round(coordinate * STEPS_PER_POINT) / STEPS_PER_POINT;
@@ -34,6 +36,11 @@ export class Path implements Bounds {
   closePath(): this {
     this.data += 'Z';
     return this;
+  }
+
+  /** Android throws on a number outside float32, to which another user's absurd line width can lead. */
+  isDrawable(): boolean {
+    return Math.max(-this.minX, -this.minY, this.maxX, this.maxY) < MAX_EXTENT;
   }
 
   private appendPoint(prefix: string, { x, y }: Point): this {

@@ -52,23 +52,31 @@ export function drawTextLayout(
   drawing.addPath(bars, { color: BAR_COLOR, strokeWidth: stepCount * BAR_THICKNESS_STEP });
 }
 
+/** Returns the cheapest layout that looks right at `zoom`, or null for text too small to see. */
+function selectLayout(item: ItemWithText, zoom: number): TextLayout | null {
+  const area = getItemTextArea(item);
+  // A text item has nothing else to show, so it is drawn at any size.
+  if (area.maxFontSize * zoom < MIN_VISIBLE_FONT_SIZE && item.type !== 'text') {
+    return null;
+  }
+  if (item.type === 'frame') {
+    return layoutItemText(item);
+  }
+  const estimate = estimateWrappedText(getItemText(item), area);
+  return estimate.fontSize * zoom < MIN_MEASURED_FONT_SIZE ? estimate : layoutItemText(item);
+}
+
 /** Draws the text, label or title of `item`. */
 export function drawItemText(
   drawing: Drawing,
   projection: BoxProjection,
   item: ItemWithText,
 ): void {
-  const text = getItemText(item);
-  if (text === '' || item.id === drawing.options.editedItemId) {
+  if (getItemText(item) === '' || item.id === drawing.options.editedItemId) {
     return;
   }
-  const area = getItemTextArea(item);
-  // A text item has nothing else to show, so it is drawn at any size.
-  if (area.maxFontSize * projection.zoom < MIN_VISIBLE_FONT_SIZE && item.type !== 'text') {
-    return;
+  const layout = selectLayout(item, projection.zoom);
+  if (layout) {
+    drawTextLayout(drawing, projection, layout, getItemTextColor(item, drawing.options));
   }
-  const estimate = estimateWrappedText(text, area);
-  const layout =
-    estimate.fontSize * projection.zoom < MIN_MEASURED_FONT_SIZE ? estimate : layoutItemText(item);
-  drawTextLayout(drawing, projection, layout, getItemTextColor(item, drawing.options));
 }

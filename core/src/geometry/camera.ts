@@ -59,7 +59,7 @@ export function getVisibleBounds(camera: Camera, size: Size): Bounds {
   return { minX: topLeft.x, minY: topLeft.y, maxX: bottomRight.x, maxY: bottomRight.y };
 }
 
-export interface CameraFitOptions {
+interface CameraFitOptions {
   insets?: Partial<Insets>;
   minZoom?: number;
   maxZoom?: number;

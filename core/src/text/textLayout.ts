@@ -93,7 +93,7 @@ export function estimateWrappedText(text: string, area: TextArea): TextLayout {
   const { width, height, maxFontSize, lineHeightRatio } = area;
   const totalWidthEm = text.length * AVERAGE_CHARACTER_WIDTH_EM;
   const fillingFontSize = Math.sqrt((width * height) / totalWidthEm / lineHeightRatio);
-  const fontSize = Math.min(maxFontSize, fillingFontSize, height / lineHeightRatio);
+  const fontSize = Math.min(maxFontSize, fillingFontSize, width, height / lineHeightRatio);
   const lineWidthEm = width / fontSize;
   const lineCount = Math.min(
     Math.ceil(totalWidthEm / lineWidthEm),

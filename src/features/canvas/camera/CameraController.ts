@@ -15,7 +15,7 @@ import { animateCamera, type CameraChannel } from '../worklets/cameraDriver';
 
 export const CAMERA_ANIMATION_MS = 350;
 /** The camera is at rest once it is released and has not moved for this long. */
-export const CAMERA_SETTLE_MS = 100;
+const CAMERA_SETTLE_MS = 100;
 
 /** The JavaScript thread's side of the camera, which gestures and animations move on the UI thread. */
 export class CameraController {

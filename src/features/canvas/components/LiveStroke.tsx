@@ -46,7 +46,13 @@ function StrokeSegment(props: StrokeSegmentProps): ReactElement | null {
   const stroke = { ...convertBoundsToBox(bounds), content: { points, width } };
   const { path, strokeWidth } = buildStrokePath(stroke, surface);
   const command: DrawCommand = { kind: 'path', data: path.data, paint: { color, strokeWidth } };
-  return <SurfaceOverlay canvas={canvas} surface={surface} commands={[command]} />;
+  return (
+    <SurfaceOverlay
+      canvas={canvas}
+      surface={surface}
+      commands={path.isDrawable() ? [command] : []}
+    />
+  );
 }
 
 function isSameSegment(

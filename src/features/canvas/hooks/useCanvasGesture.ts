@@ -34,14 +34,17 @@ export function useCanvasGesture(
     onTouchesUp: event => {
       'worklet';
       handleTouchesUp(channel, event.changedTouches);
-      if (event.numberOfTouches === 0) {
+      if (channel.gestureValue.get().touches.length === 0) {
         // A manual gesture never ends by itself, and `onBegin` must run again for the next touch.
         GestureStateManager.fail(event.handlerTag);
       }
     },
-    onTouchesCancel: () => {
+    onTouchesCancel: event => {
       'worklet';
-      handleTouchesCancel(channel);
+      if (channel.gestureValue.get().touches.length > 0) {
+        handleTouchesCancel(channel);
+        GestureStateManager.fail(event.handlerTag);
+      }
     },
   });
 

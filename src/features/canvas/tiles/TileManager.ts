@@ -5,12 +5,12 @@ import type { RenderArea } from '../camera/renderArea';
 import type { PausableTask } from './buildTile';
 import { TileLevel, type Tile, type TileLevelSnapshot } from './TileLevel';
 
-export type TileBuilder = (surface: Surface) => PausableTask<DrawCommand[]>;
+type TileBuilder = (surface: Surface) => PausableTask<DrawCommand[]>;
 
 /** A phone rasterises each new tile on its UI thread, so the count is limited as well as the time. */
 const FRAME_BUDGET = { durationMs: 6, newTileCount: 2 };
 /** Until the first tiles are complete there is no movement to keep smooth. */
-const FIRST_PAINT_FRAME_BUDGET = { durationMs: 20, newTileCount: 6 };
+const FIRST_PAINT_FRAME_BUDGET = { durationMs: 28, newTileCount: Infinity };
 const MAX_BACKDROP_LEVEL_COUNT = 2;
 /** In points. Further from a level's origin, float32 positions are off by a visible part of a pixel. */
 const MAX_ORIGIN_DISTANCE = 100_000;

@@ -3,7 +3,7 @@ import type { Camera, Point, Size } from '@inkhall/core/geometry/types';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-export interface CameraReport {
+interface CameraReport {
   camera: Camera;
   isManual: boolean;
   /** The last command that the UI thread had applied. A report from before a newer command is stale. */
