@@ -140,3 +140,12 @@ test('"Back to content" brings the content on screen and disappears', async () =
   expect(canvas.getCamera().x).toBeCloseTo(9050);
   expect(screen.queryByRole('button')).toBeNull();
 });
+
+test('a shaped line at 3200% is laid out small and scaled, which bounds its bitmap on iOS', async () => {
+  const text = buildText({ w: 400, content: { text: 'مرحبا بالفريق' } });
+  const { canvas } = await openTestCanvas([text], { camera: { x: 20, y: 12, zoom: 32 } });
+
+  renderUntilIdle(<TestCanvasView canvas={canvas} />);
+
+  expect(screen.UNSAFE_getAllByType('RNSVGTSpan')[0].props.inlineSize).toBeLessThan(1000);
+});

@@ -77,6 +77,19 @@ describe('two fingers', () => {
     expect(canvas.state.getState().settledCamera).toEqual(initialCamera);
   });
 
+  test('settle the camera when they lift after a rest', async () => {
+    const { canvas, pressPointer, movePointer, releasePointer } = await openTouchCanvas();
+    pressPointer(1, 100, 300);
+    pressPointer(2, 200, 300);
+    movePointer(2, 250, 300);
+    advanceUntilIdle();
+
+    releasePointer(2);
+    advanceUntilIdle();
+
+    expect(canvas.state.getState().settledCamera.zoom).toBe(1.5);
+  });
+
   test('leave the camera at the last two-pointer event', async () => {
     const { canvas, pressPointer, movePointer, releasePointer } = await openTouchCanvas();
     pressPointer(1, 100, 300);

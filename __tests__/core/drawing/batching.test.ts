@@ -15,7 +15,7 @@ function buildColoredStroke(color: string, overrides = {}) {
 test('separate paths merge into one command for each paint', () => {
   const strokes = range(10).map(z => buildColoredStroke(z % 2 ? 'blue' : 'red', { x: z * 45, z }));
 
-  expect(getPathColors(drawTestItems(strokes))).toEqual(['red', 'blue']);
+  expect(getPathColors(drawTestItems(strokes))).toEqual(['#ff0000', '#0000ff']);
 });
 
 test('translucent strokes never merge', () => {

@@ -4,7 +4,12 @@ import {
   NOTE_COLORS,
   NOTE_TEXT_COLOR,
 } from '@inkhall/core/design/palettes';
-import { getInkColor, getItemTextColor, getThemedInkColor } from '@inkhall/core/drawing/itemColors';
+import {
+  getInkColor,
+  getItemTextColor,
+  getShapeFillColor,
+  getThemedInkColor,
+} from '@inkhall/core/drawing/itemColors';
 import { Scene } from '@inkhall/core/scene/Scene';
 import { buildDocument, buildFrame, buildNote, buildShape } from '../../support/factories';
 
@@ -49,4 +54,23 @@ test.each([
   expect(getItemTextColor(shape, { scene: new Scene([shape]), colorScheme: 'light' })).toBe(
     expectedColor,
   );
+});
+
+test.each(['black', '#000', 'rgb(10, 10, 10)'])(
+  'a note filled with %s has white text',
+  fillColor => {
+    const note = buildNote({ style: { fillColor } });
+
+    expect(getItemTextColor(note, { scene: new Scene([note]), colorScheme: 'light' })).toBe(
+      '#FFFFFF',
+    );
+  },
+);
+
+test.each(['primary', '#ff00001'])('ink of the invalid colour %s is black', color => {
+  expect(getThemedInkColor(color, 'light')).toBe(INK_COLORS.black);
+});
+
+test('a shape filled with "none" has no fill', () => {
+  expect(getShapeFillColor(buildShape({ style: { fillColor: 'none' } }), 'light')).toBeNull();
 });

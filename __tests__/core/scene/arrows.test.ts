@@ -68,3 +68,10 @@ test('an end does not attach to another arrow', () => {
 test('an arrow of zero length has no head', () => {
   expect(getArrowHead(getArrowCurve(buildArrow(END, END), new Scene()), 2)).toEqual([]);
 });
+
+test('an end attaches by an item id in upper case', () => {
+  const note = buildNote();
+  const arrow = buildArrow(START, END, { endItemId: note.id.toUpperCase() });
+
+  expect(getArrowCurve(arrow, new Scene([note])).end).toEqual(matchPoint(-GAP, 50));
+});

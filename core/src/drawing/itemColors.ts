@@ -1,3 +1,4 @@
+import normalizeColor from '@react-native/normalize-colors';
 import { DARK_INK_COLORS, INK_COLORS, NOTE_TEXT_COLOR } from '../design/palettes';
 import { THEME_COLORS, type ColorScheme } from '../design/themeColors';
 import { getBoxCenter, isPointInBox } from '../geometry/boxes';
@@ -10,8 +11,6 @@ import type { DrawOptions } from './types';
 type ColorOptions = Pick<DrawOptions, 'scene' | 'colorScheme'>;
 type StoredColor = string | null | undefined;
 
-/** Hexadecimal, functional and named colours. Anything else, such as `url(…)`, never reaches a renderer. */
-const COLOR_PATTERN = /^(#([\da-f]{3,4}){1,2}|(rgb|hsl)a?\([\d\s.,%]{5,40}\)|[a-z]{3,20})$/i;
 const OPAQUE_COLOR_PATTERN = /^#[\da-f]{6}$/i;
 const MIN_LIGHT_LUMA = 140;
 
@@ -19,8 +18,13 @@ const DARK_COLOR_BY_INK_COLOR = new Map(
   Object.values(INK_COLORS).map((color, index) => [color, Object.values(DARK_INK_COLORS)[index]]),
 );
 
-function parseColor(color: StoredColor, defaultColor: string): string {
-  return color && COLOR_PATTERN.test(color) ? color : defaultColor;
+/** Returns `#RRGGBB` or `#RRGGBBAA`, which every renderer reads alike, or null for a value such as `none` or `url(…)`. */
+function parseColor(color: StoredColor): string | null {
+  if (!color || isOpaqueColor(color)) {
+    return color || null;
+  }
+  const hexDigits = normalizeColor(color)?.toString(16).padStart(8, '0');
+  return hexDigits ? `#${hexDigits.replace(/ff$/, '')}` : null;
 }
 
 export function isOpaqueColor(color: string): boolean {
@@ -39,19 +43,19 @@ function getColorTone(color: string): ColorScheme | null {
 
 /** Returns how a stored ink colour looks on the bare canvas. Colours outside the palette are unchanged. */
 export function getThemedInkColor(color: StoredColor, colorScheme: ColorScheme): string {
-  const validColor = parseColor(color, DEFAULT_INK_COLOR);
+  const validColor = parseColor(color) ?? DEFAULT_INK_COLOR;
   return colorScheme === 'dark'
     ? (DARK_COLOR_BY_INK_COLOR.get(validColor.toUpperCase()) ?? validColor)
     : validColor;
 }
 
 export function getNoteColor(note: NoteItem): string {
-  return parseColor(note.style.fillColor, DEFAULT_NOTE_COLOR);
+  return parseColor(note.style.fillColor) ?? DEFAULT_NOTE_COLOR;
 }
 
 export function getShapeFillColor(shape: ShapeItem, colorScheme: ColorScheme): string | null {
-  const { fillColor } = shape.style;
-  return fillColor && COLOR_PATTERN.test(fillColor) && shape.content.kind !== 'arrow'
+  const fillColor = parseColor(shape.style.fillColor);
+  return fillColor && shape.content.kind !== 'arrow'
     ? getThemedInkColor(fillColor, colorScheme)
     : null;
 }

@@ -29,12 +29,15 @@ export function canAttachArrow(item: BoardItem): boolean {
   return !isArrowItem(item);
 }
 
+/** Item ids are in lower case, but another edition may write a UUID in upper case. */
 export function getAttachedItemIds({ content }: ArrowItem): string[] {
-  return [content.startItemId, content.endItemId].filter(itemId => typeof itemId === 'string');
+  return [content.startItemId, content.endItemId]
+    .filter(itemId => typeof itemId === 'string')
+    .map(itemId => itemId.toLowerCase());
 }
 
 function findTarget(itemId: string | null | undefined, source: ItemSource): Box | undefined {
-  const item = itemId ? source.getItem(itemId) : undefined;
+  const item = itemId ? source.getItem(itemId.toLowerCase()) : undefined;
   return item && canAttachArrow(item) ? item : undefined;
 }
 

@@ -5,7 +5,6 @@ import {
   toWorldPoint,
 } from '@inkhall/core/geometry/camera';
 import type { Bounds, Camera, Point, Size } from '@inkhall/core/geometry/types';
-import { debounce } from 'es-toolkit';
 import { makeMutable } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import type { StoreApi } from 'zustand';
@@ -24,7 +23,7 @@ export class CameraController {
   private camera: Camera;
   private commandId = 0;
   private isMotionReduced = false;
-  private readonly scheduleSettling = debounce(() => this.settleIfReleased(), CAMERA_SETTLE_MS);
+  private settleTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly state: StoreApi<CanvasState>) {
     this.camera = state.getState().settledCamera;
@@ -92,7 +91,7 @@ export class CameraController {
   }
 
   settleCamera(): void {
-    this.scheduleSettling.cancel();
+    clearTimeout(this.settleTimer);
     this.state.setState({ settledCamera: this.camera, isCameraMoving: false });
   }
 
@@ -100,6 +99,11 @@ export class CameraController {
   dispose(): void {
     this.commandId += 1;
     this.settleCamera();
+  }
+
+  private scheduleSettling(): void {
+    clearTimeout(this.settleTimer);
+    this.settleTimer = setTimeout(() => this.settleIfReleased(), CAMERA_SETTLE_MS);
   }
 
   private settleIfReleased(): void {

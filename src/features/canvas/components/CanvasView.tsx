@@ -13,7 +13,7 @@ interface CanvasViewProps {
   canvas: CanvasController;
 }
 
-const TouchSurface = memo(function TouchSurface({ canvas }: CanvasViewProps): ReactElement {
+const TouchSurface = memo(({ canvas }: CanvasViewProps): ReactElement => {
   const { t } = useTranslation('canvas');
   const styles = useStyles();
   const gesture = useCanvasGesture(canvas.internals.touchChannel);

@@ -15,6 +15,10 @@ type Matrix = [number, number, number, number, number, number];
 
 /** A phone wraps a line that exceeds its `inlineSize`, and system fonts may be wider than measured. */
 const SPARE_WIDTH_RATIO = 1.5;
+/** iOS holds each line as a bitmap of its laid-out size, so larger text is scaled up from this. */
+const MAX_LAYOUT_FONT_SIZE = 64;
+/** Latin, Greek, Cyrillic, punctuation and CJK ideographs. */
+const UNSHAPED_TEXT_PATTERN = /^[ -\u02FF\u0370-\u0482\u2010-\u2027\u3001-\u3011\u4E00-\u9FFF]*$/;
 const RIGHT_TO_LEFT_PATTERN = /[\u05D0-\u08C9]/;
 /** The spaces that SVG would collapse. */
 const COLLAPSIBLE_SPACES_PATTERN = /^ +| {2,}/g;
@@ -60,10 +64,19 @@ function renderText({
   fontSize,
   color,
 }: TextCommand): ReactElement {
+  const scale = Math.max(fontSize / MAX_LAYOUT_FONT_SIZE, 1);
   // With `inlineSize` on the span, the phone's own text engine shapes joined scripts and emoji.
-  const spanProps = { style: { inlineSize: width * SPARE_WIDTH_RATIO + fontSize } };
+  // Without it the glyphs are drawn as outlines, which stay sharp when they are scaled.
+  const isOutlined = scale > 1 && UNSHAPED_TEXT_PATTERN.test(text);
+  const inlineSize = isOutlined ? undefined : (width * SPARE_WIDTH_RATIO + fontSize) / scale;
+  const spanProps = { style: { inlineSize } };
   return (
-    <Text transform={getMatrix(placement)} fontFamily={fontFamily} fontSize={fontSize} fill={color}>
+    <Text
+      transform={getMatrix(placement, scale)}
+      fontFamily={fontFamily}
+      fontSize={fontSize / scale}
+      fill={color}
+    >
       <TSpan {...spanProps}>{prepareLine(text)}</TSpan>
     </Text>
   );
@@ -73,7 +86,7 @@ function renderImage({ uri, placement, width, height }: ImageCommand): ReactElem
   return <Image href={{ uri }} transform={getMatrix(placement)} width={width} height={height} />;
 }
 
-const CommandView = memo(function CommandView({ command }: { command: DrawCommand }): ReactElement {
+const CommandView = memo(({ command }: { command: DrawCommand }): ReactElement => {
   switch (command.kind) {
     case 'path':
       return renderPath(command);
@@ -91,10 +104,7 @@ interface DrawingViewProps extends Size {
 }
 
 /** One `Svg`, which on a phone is one bitmap. */
-export const DrawingView = memo(function DrawingView({
-  commands,
-  ...svgProps
-}: DrawingViewProps): ReactElement {
+export const DrawingView = memo(({ commands, ...svgProps }: DrawingViewProps): ReactElement => {
   return (
     <Svg {...svgProps}>
       {commands.map((command, index) => (

@@ -8,7 +8,7 @@ import { WorldLayer } from './WorldLayer';
 
 type TileViewProps = Omit<TileLevelSnapshot['tiles'][number], 'key'>;
 
-const TileView = memo(function TileView({ left, top, commands }: TileViewProps): ReactElement {
+const TileView = memo(({ left, top, commands }: TileViewProps): ReactElement => {
   return (
     <DrawingView
       testID="canvas-tile"
