@@ -31,6 +31,7 @@ async function createImageSource(fileName, bytes) {
   item = document.item;
   redrawItems = jest.fn();
   source = new BoardImageSource(document.project.id, documents.service, redrawItems);
+  return documents.service;
 }
 
 /** Draws the item as a tile does, and again when the source asks for it. */
@@ -93,4 +94,16 @@ test('shows the original of an image when the server has no previews', async () 
   await createImageSource('Photo.png', await buildPng());
 
   expect(await drawAfterDownload(400)).toContain(`${item.content.assetId}.png`);
+});
+
+test('does not download an evicted original again', async () => {
+  server.faults.addRule({ kind: 'noFeatures' });
+  const { fileCache } = await createImageSource('Photo.png', await buildPng());
+  await drawAfterDownload(400);
+  await fileCache.removeAllFiles();
+  const fetchImage = jest.spyOn(fileCache, 'fetchImage');
+
+  source.getImageUri(item, 400);
+
+  expect(fetchImage).not.toHaveBeenCalled();
 });

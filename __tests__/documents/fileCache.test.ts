@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, readdirSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
 import { startStandInServer } from '../../dev/server/startStandInServer';
 import { getOriginalFile } from '../../src/features/documents/api/assetFiles';
 import { RANGE_BYTES } from '../../src/features/documents/api/downloadFile';
@@ -33,6 +34,11 @@ async function seedFile(sizeBytes = 100) {
   const bytes = randomBytes(sizeBytes);
   const { project, item, filePath } = await seedDocument(server, 'Plan.pdf', bytes);
   return { ...getOriginalFile(project.id, item.content), bytes, serverPath: filePath };
+}
+
+function listFilesOnDisk() {
+  const entries = readdirSync(options.directory, { recursive: true, withFileTypes: true });
+  return entries.filter(entry => entry.isFile());
 }
 
 test('assembles a file from its ranges', async () => {
@@ -73,7 +79,7 @@ test('leaves no file after a download that fails halfway', async () => {
     '503',
   );
 
-  expect(await options.fileStorage.listFiles(options.directory)).toEqual([]);
+  expect(listFilesOnDisk()).toEqual([]);
 });
 
 test('serves a downloaded file after a restart with no request', async () => {
@@ -95,10 +101,20 @@ test('removes the least recently used file past maxSizeBytes', async () => {
   expect(files.map(file => cache.findCachedPath(file) !== null)).toEqual([true, false, true]);
 });
 
-test('removes all files on request', async () => {
-  await cache.fetchFile(await seedFile());
+test('reads its directory again after a failure', async () => {
+  jest.spyOn(options.fileStorage, 'listFiles').mockRejectedValueOnce(new Error('I/O error'));
+  await expect(cache.getSizeBytes()).rejects.toThrow('I/O error');
+
+  expect(await cache.getSizeBytes()).toBe(0);
+});
+
+test('removes all files on request, including a copy for the share sheet', async () => {
+  const file = await seedFile();
+  const path = await cache.fetchFile(file);
+  await options.fileStorage.appendBytes(`${dirname(path)}/share/Plan.pdf`, file.bytes);
 
   await cache.removeAllFiles();
 
-  expect(await new FileCache(options).getSizeBytes()).toBe(0);
+  expect(listFilesOnDisk()).toEqual([]);
+  expect(await cache.getSizeBytes()).toBe(0);
 });

@@ -64,6 +64,17 @@ test('names a file from its type when the picker reports no name', async () => {
   expect(item.content.fileName).toBe('document.pdf');
 });
 
+test('keeps the tool that the user chose while the file was being copied', async () => {
+  async function copyTo(path) {
+    phone.editor.setTool('pen');
+    await phone.platform.fileStorage.appendBytes(path, pdf);
+  }
+
+  await phone.insertFile('Plan.pdf', pdf, { copyTo });
+
+  expect(phone.editor.state.getState().toolName).toBe('pen');
+});
+
 test('refuses an oversized file without copying it', async () => {
   const copyTo = jest.fn();
 

@@ -60,9 +60,12 @@ export function createDocumentService(options: DocumentServiceOptions): Document
     stagingDirectory: `${accountDirectory}/uploads`,
   });
   const unsubscribe = subscribeToProjectRemovals(syncEngine, projectId => {
-    uploadQueue
-      .removeStagedFiles(projectId)
-      .catch((error: unknown) => logger.logError('Removing staged uploads failed', error));
+    Promise.all([
+      uploadQueue.removeStagedFiles(projectId),
+      fileCache.removeProjectFiles(projectId),
+    ]).catch((error: unknown) =>
+      logger.logError(`Removing the files of project ${projectId} failed`, error),
+    );
   });
 
   return {

@@ -1,4 +1,4 @@
-import type { AxiosInstance } from 'axios';
+import { HttpStatusCode, type AxiosInstance } from 'axios';
 import { ApiError } from '../../../shared/api/ApiError';
 import type { FileStorage } from '../../../shared/platform/files';
 import { CONVERSION_TIMEOUT_MS } from './assetFiles';
@@ -7,7 +7,6 @@ import { STALL_TIMEOUT_MS, sendTransferRequest, type TransferOptions } from './s
 /** React Native buffers a whole response and decodes it on the JavaScript thread. */
 export const RANGE_BYTES = 1024 * 1024;
 
-const PARTIAL_CONTENT_STATUS = 206;
 const CONTENT_RANGE_PATTERN = /^bytes (\d+)-\d+\/(\d+)$/;
 
 interface DownloadRequest extends TransferOptions {
@@ -50,7 +49,7 @@ async function fetchNextRange(
 
   const bytes = new Uint8Array(data);
   const entityTag = typeof headers.etag === 'string' ? headers.etag : undefined;
-  if (status !== PARTIAL_CONTENT_STATUS) {
+  if (status !== HttpStatusCode.PartialContent) {
     // The whole file: it has changed since the previous range, or the server ignores Range.
     return {
       bytes,

@@ -15,7 +15,7 @@ const PERMANENT_FAILURE_STATUSES = [404, 413, 415, 422];
 
 /** Gives the tiles the page images that are on disk, and downloads those that they lack. */
 export class BoardImageSource implements DocumentImageSource {
-  /** An entry stays after a failure, which prevents a new request for its URL. */
+  /** An entry prevents a new request for its URL, also after its download has ended. */
   private readonly waitingItemIdsByUrl = new Map<string, Set<string>>();
   private readonly retryableUrls = new Set<string>();
   private readonly staleItemIds = new Set<string>();
@@ -72,9 +72,18 @@ export class BoardImageSource implements DocumentImageSource {
     }
     this.waitingItemIdsByUrl.set(file.url, new Set([itemId]));
     this.service.fileCache.fetchImage(file, this.abortController.signal).then(
-      () => this.releaseDownload(file.url),
+      () => this.handleDownloadSuccess(file.url),
       (error: unknown) => this.handleDownloadFailure(file.url, error),
     );
+  }
+
+  private handleDownloadSuccess(url: string): void {
+    if (this.service.account.hasFeature('assetPreviews')) {
+      this.releaseDownload(url);
+    } else {
+      // The originals on screen can exceed the cache, where they would evict each other in a loop.
+      this.markItemsStale(this.waitingItemIdsByUrl.get(url));
+    }
   }
 
   private handleDownloadFailure(url: string, error: unknown): void {

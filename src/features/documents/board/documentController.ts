@@ -89,6 +89,8 @@ export class DocumentController {
     try {
       const pickedFile = await this.pickFile();
       if (pickedFile) {
+        // After the copy, which can take seconds, this would cancel a stroke in progress.
+        this.editor.setTool('select');
         await this.insertFile(pickedFile);
       }
     } catch (error) {
@@ -184,7 +186,6 @@ export class DocumentController {
       content: { assetId, fileName, mimeType, sizeBytes, uploadState: 'uploading' },
     });
     if (itemId !== null) {
-      this.editor.setTool('select');
       uploadQueue.startUpload({ projectId, itemId, assetId, fileName, mimeType });
     }
   }

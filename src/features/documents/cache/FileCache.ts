@@ -9,7 +9,6 @@ import type { TransferOptions } from '../api/sendTransferRequest';
 /** A phone opens about five connections to a host. Images must leave some of them to ops. */
 const MAX_CONCURRENT_IMAGE_DOWNLOADS = 2;
 const MAX_FILE_STEM_LENGTH = 200;
-const PARTIAL_FILE_SUFFIX = '.partial';
 
 interface FileCacheOptions {
   httpClient: AxiosInstance;
@@ -23,10 +22,15 @@ export class FileCache {
   /** In order of last use, least recent first. */
   private readonly sizeBytesByPath = new Map<string, number>();
   private readonly limitImageDownloads = pLimit(MAX_CONCURRENT_IMAGE_DOWNLOADS);
+  private readonly completeDirectory: string;
+  private readonly partialDirectory: string;
   private totalSizeBytes = 0;
   private indexLoad: Promise<void> | null = null;
 
-  constructor(private readonly options: FileCacheOptions) {}
+  constructor(private readonly options: FileCacheOptions) {
+    this.completeDirectory = `${options.directory}/complete`;
+    this.partialDirectory = `${options.directory}/partial`;
+  }
 
   /** Returns the path of `file` when it is known to be on disk, and counts that as a use. */
   findCachedPath(file: RemoteFile): string | null {
@@ -70,38 +74,46 @@ export class FileCache {
     return this.totalSizeBytes;
   }
 
+  /** Removes the whole directory, because `shareFile` leaves a copy there that the index lacks. */
   async removeAllFiles(): Promise<void> {
     await this.loadIndex();
-    await Promise.all([...this.sizeBytesByPath.keys()].map(path => this.removeFile(path)));
+    await this.options.fileStorage.removePath(this.completeDirectory);
+    this.sizeBytesByPath.clear();
+    this.totalSizeBytes = 0;
   }
 
-  /** Reads the directory once. Until then `findCachedPath` finds nothing. */
-  loadIndex(): Promise<void> {
-    this.indexLoad ??= this.readDirectory();
+  /** Removes the files whose URL contains `projectId`. */
+  async removeProjectFiles(projectId: string): Promise<void> {
+    await this.loadIndex();
+    const paths = [...this.sizeBytesByPath.keys()].filter(path => path.includes(projectId));
+    await Promise.all(paths.map(path => this.removeFile(path)));
+  }
+
+  /** Reads the directory until that succeeds once. Before then `findCachedPath` finds nothing. */
+  private loadIndex(): Promise<void> {
+    this.indexLoad ??= this.readDirectory().catch((error: unknown) => {
+      this.indexLoad = null;
+      throw error;
+    });
     return this.indexLoad;
   }
 
   private async readDirectory(): Promise<void> {
-    const { fileStorage, directory } = this.options;
-    const files = await fileStorage.listFiles(directory);
+    const { fileStorage } = this.options;
+    await fileStorage.removePath(this.partialDirectory);
+    const files = await fileStorage.listFiles(this.completeDirectory);
     files.sort((first, second) => first.modifiedAtMs - second.modifiedAtMs);
-    for (const { path, sizeBytes } of files) {
-      if (path.endsWith(PARTIAL_FILE_SUFFIX)) {
-        await fileStorage.removePath(path);
-      } else {
-        this.addToIndex(path, sizeBytes);
-      }
-    }
+    files.forEach(({ path, sizeBytes }) => this.addToIndex(path, sizeBytes));
   }
 
   private getPath({ url, extension }: RemoteFile): string {
     const fileStem = url.replace(/[^\w-]/g, '_').slice(-MAX_FILE_STEM_LENGTH);
-    return `${this.options.directory}/${fileStem}.${extension}`;
+    return `${this.completeDirectory}/${fileStem}.${extension}`;
   }
 
   private async downloadToCache(file: RemoteFile, options: TransferOptions): Promise<string> {
-    const { httpClient, fileStorage, directory } = this.options;
-    const destinationPath = `${directory}/${generateId()}${PARTIAL_FILE_SUFFIX}`;
+    const { httpClient, fileStorage } = this.options;
+    const destinationPath = `${this.partialDirectory}/${generateId()}`;
     try {
       await downloadFile({ ...options, httpClient, fileStorage, url: file.url, destinationPath });
       return await this.importFile(file, destinationPath);

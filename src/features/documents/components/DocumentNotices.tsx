@@ -1,9 +1,9 @@
 import { MAX_FILE_BYTES } from '@inkhall/core/protocol/limits';
+import { formatByteSize } from '@inkhall/core/text/formatByteSize';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Banner } from '../../../shared/ui/Banner';
-import { formatByteSize } from '@inkhall/core/text/formatByteSize';
 import type { DocumentController } from '../board/documentController';
 
 /** The banner that says why Insert document added nothing. */
