@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Path, TSpan } from 'react-native-svg';
 import { BackToContentButton } from '../../src/features/canvas/components/BackToContentButton';
 import { CanvasView } from '../../src/features/canvas/components/CanvasView';
+import { DrawingView } from '../../src/features/canvas/components/DrawingView';
 import { ItemsOverlay } from '../../src/features/canvas/components/ItemsOverlay';
 import { LiveStroke } from '../../src/features/canvas/components/LiveStroke';
 import { SceneThumbnail } from '../../src/features/canvas/components/SceneThumbnail';
@@ -148,4 +149,21 @@ test('a shaped line at 3200% is laid out small and scaled, which bounds its bitm
   renderUntilIdle(<TestCanvasView canvas={canvas} />);
 
   expect(screen.UNSAFE_getAllByType('RNSVGTSpan')[0].props.inlineSize).toBeLessThan(1000);
+});
+
+test('a solid line does not reuse the view of a dashed one, whose dashes iOS would retain', () => {
+  const buildView = dashPattern => {
+    const command = {
+      kind: 'path',
+      data: 'M0 0L9 9',
+      paint: { color: '#000000', strokeWidth: 1, dashPattern },
+    };
+    return <DrawingView commands={[command]} width={10} height={10} />;
+  };
+  renderWithProviders(buildView([2, 2]));
+  const dashedPath = screen.UNSAFE_getByType(Path).instance;
+
+  screen.rerender(buildView(undefined));
+
+  expect(screen.UNSAFE_getByType(Path).instance).not.toBe(dashedPath);
 });

@@ -1,3 +1,4 @@
+import { buildStrokePath } from '@inkhall/core/drawing/drawStroke';
 import { getBoundsSize, getPointsBounds } from '@inkhall/core/geometry/bounds';
 import { convertBoundsToBox } from '@inkhall/core/geometry/boxes';
 import { getDistance } from '@inkhall/core/geometry/points';
@@ -91,11 +92,18 @@ test('the part of a stroke far outside the surface is left out', () => {
   expect(getPointsBounds(parsePathPoints(data)).maxX).toBeLessThan(550);
 });
 
-test('an outline that exceeds float32 is not drawn', () => {
+test('an outline that exceeds float32 is not drawable', () => {
   const points = [
     [0, 0, 0.2],
     [100, 0, 0.9],
   ];
 
-  expect(drawTestItems([buildStrokeThrough(points, 1e40)])).toEqual([]);
+  const { path } = buildStrokePath(buildStrokeThrough(points, 1e40), {
+    origin: { x: 0, y: 0 },
+    zoom: 1,
+    width: 256,
+    height: 256,
+  });
+
+  expect(path.isDrawable()).toBe(false);
 });

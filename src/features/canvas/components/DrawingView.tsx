@@ -10,6 +10,7 @@ import { isEqual } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Image, Path, Svg, Text, TSpan } from 'react-native-svg';
+import { getSvgFontProps } from '../../../shared/theme/getSvgFontProps';
 
 type Matrix = [number, number, number, number, number, number];
 
@@ -36,14 +37,24 @@ function prepareLine(text: string): string {
   return RIGHT_TO_LEFT_PATTERN.test(line) ? `\u200E\u2068${line}\u2069` : line;
 }
 
+/** Each variant has its own key, because iOS never clears a removed transform or dash pattern. */
 function renderPath({ data, paint, placement }: PathCommand): ReactElement {
   const { color, opacity, strokeWidth, dashPattern } = paint;
   if (strokeWidth === undefined) {
     const transform = placement && getMatrix(placement, placement.scale);
-    return <Path d={data} fill={color} fillOpacity={opacity} transform={transform} />;
+    return (
+      <Path
+        key={placement ? 'placedFill' : 'fill'}
+        d={data}
+        fill={color}
+        fillOpacity={opacity}
+        transform={transform}
+      />
+    );
   }
   return (
     <Path
+      key={dashPattern ? 'dashedStroke' : 'stroke'}
       d={data}
       fill="none"
       stroke={color}
@@ -73,7 +84,7 @@ function renderText({
   return (
     <Text
       transform={getMatrix(placement, scale)}
-      fontFamily={fontFamily}
+      {...getSvgFontProps(fontFamily)}
       fontSize={fontSize / scale}
       fill={color}
     >
@@ -83,7 +94,16 @@ function renderText({
 }
 
 function renderImage({ uri, placement, width, height }: ImageCommand): ReactElement {
-  return <Image href={{ uri }} transform={getMatrix(placement)} width={width} height={height} />;
+  // iOS leaks the previous bitmap when the source of a mounted image changes.
+  return (
+    <Image
+      key={uri}
+      href={{ uri }}
+      transform={getMatrix(placement)}
+      width={width}
+      height={height}
+    />
+  );
 }
 
 const CommandView = memo(({ command }: { command: DrawCommand }): ReactElement => {
