@@ -1,7 +1,9 @@
-/** Hermes provides TextEncoder, but React Native's type definitions omit it. */
+// Globals that Hermes and React Native provide, but that React Native's type definitions omit.
+
 declare class TextEncoder {
   encode(text: string): Uint8Array<ArrayBuffer>;
 }
 
-/** React Native provides this monotonic clock, but its type definitions omit it. */
 declare const performance: { now(): number };
+
+declare function queueMicrotask(callback: () => void): void;

@@ -3,10 +3,14 @@ import {
   QueryCache,
   QueryClient,
   focusManager,
+  notifyManager,
   onlineManager,
 } from '@tanstack/react-query';
 import type { Logger } from '../logging/logger';
 import type { DeviceState } from '../platform/deviceState';
+
+// With the default timer, a button is not yet disabled when the second press of a double tap arrives.
+notifyManager.setScheduler(callback => queueMicrotask(callback));
 
 /**
  * TanStack Query holds request state only. A request fails at once instead of pausing or
