@@ -4,6 +4,9 @@ import { LANGUAGES } from '../../src/i18n/languages';
 import { buildTemplateEdits } from '../../src/features/projects/templates/templates';
 import { createTranslator } from './createTranslator';
 
+// At this width a board fits a 390 pt screen at 68%, where note text is still readable.
+const MAX_TEMPLATE_WIDTH = 520;
+
 function buildTemplateItems(templateName, language = 'en') {
   return buildTemplateEdits(templateName, createTranslator(language)).map(edit => ({
     ...edit.payload,
@@ -57,6 +60,12 @@ describe.each(['retrospective', 'kanban', 'brainstorm'])('the %s template', temp
       );
 
     expect(items.filter(item => !isInFrame(item))).toEqual([]);
+  });
+
+  test('is narrow enough to read when fitted to a portrait phone', () => {
+    const rightEdges = buildTemplateItems(templateName).map(item => item.x + item.w);
+
+    expect(Math.max(...rightEdges)).toBeLessThanOrEqual(MAX_TEMPLATE_WIDTH);
   });
 
   test('has new item ids at each use', () => {

@@ -7,7 +7,7 @@ import { getArrowFields } from '@inkhall/core/scene/arrows';
 import { DEFAULT_SHAPE_STROKE_WIDTH } from '@inkhall/core/scene/itemDefaults';
 import { generateId } from '../../../shared/utils/generateId';
 
-const HEADING_FONT_SIZE = 22;
+const HEADING_FONT_SIZE = 20;
 
 /** An item of a prepared layout. Its index in the layout becomes its `z`. */
 export type DraftItem = Omit<ItemFields, 'z'> & { id: string };

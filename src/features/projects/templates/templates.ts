@@ -9,26 +9,25 @@ import {
   buildLockedFrame,
   buildLockedHeading,
   buildNote,
+  type DraftBox,
   type DraftItem,
 } from './draftItems';
 
 export const TEMPLATE_NAMES = ['blank', 'retrospective', 'kanban', 'brainstorm'] as const;
 export type TemplateName = (typeof TEMPLATE_NAMES)[number];
 
-// Lengths are in world units. A column holds two notes side by side.
+// Lengths are in world units. Each layout is taller than wide, so that its notes are
+// readable when the project opens fitted to a portrait phone.
 const NOTE_SIZE = { w: DEFAULT_NOTE_SIZE, h: DEFAULT_NOTE_SIZE };
 const GAP = 12;
-const CARD_WIDTH = 2 * DEFAULT_NOTE_SIZE + GAP;
-const CARD_HEIGHT = 140;
-const COLUMN_WIDTH = CARD_WIDTH + 2 * GAP;
-const COLUMN_HEIGHT = 840;
 const HEADING_HEIGHT = 30;
-const FIRST_ROW_Y = HEADING_HEIGHT + 2 * GAP;
+const FIRST_ROW_OFFSET = HEADING_HEIGHT + 2 * GAP;
+const KANBAN_COLUMN_SIZE = { w: 164, h: 726 };
 
-const RETROSPECTIVE_COLUMNS = [
-  { key: 'wentWell', color: NOTE_COLORS.green },
-  { key: 'toImprove', color: NOTE_COLORS.pink },
-  { key: 'actions', color: NOTE_COLORS.blue },
+const RETROSPECTIVE_SECTIONS = [
+  { key: 'wentWell', color: NOTE_COLORS.green, box: { x: 0, y: 0, w: 236, h: 502 } },
+  { key: 'toImprove', color: NOTE_COLORS.pink, box: { x: 248, y: 0, w: 236, h: 502 } },
+  { key: 'actions', color: NOTE_COLORS.blue, box: { x: 0, y: 538, w: 484, h: 278 } },
 ] as const;
 
 const KANBAN_COLUMNS = [
@@ -46,42 +45,37 @@ const BRAINSTORM_PROMPTS = [
   { key: 'firstStep', color: NOTE_COLORS.green, x: 396, y: 276, rotation: -0.04 },
 ] as const;
 
-/** Returns the left edge of the content of column `columnIndex`. */
-function getColumnContentX(columnIndex: number): number {
-  return columnIndex * (COLUMN_WIDTH + GAP) + GAP;
-}
-
-function buildColumn(title: string, heading: string, columnIndex: number): DraftItem[] {
-  const x = getColumnContentX(columnIndex);
-  return [
-    buildLockedFrame(title, columnIndex, { x: x - GAP, y: 0, w: COLUMN_WIDTH, h: COLUMN_HEIGHT }),
-    buildLockedHeading(heading, { x, y: GAP, w: CARD_WIDTH, h: HEADING_HEIGHT }),
-  ];
+function buildSection(
+  { title, heading }: { title: string; heading: string },
+  presentationIndex: number,
+  box: DraftBox,
+): DraftItem[] {
+  const headingBox = { x: box.x + GAP, y: box.y + GAP, w: box.w - 2 * GAP, h: HEADING_HEIGHT };
+  return [buildLockedFrame(title, presentationIndex, box), buildLockedHeading(heading, headingBox)];
 }
 
 function buildRetrospective(t: TFunction<'projects'>): DraftItem[] {
-  return RETROSPECTIVE_COLUMNS.flatMap(({ key, color }, columnIndex) => {
-    const { title, heading, prompts } = t(`templates.retrospective.${key}`, {
-      returnObjects: true,
+  return RETROSPECTIVE_SECTIONS.flatMap(({ key, color, box }, sectionIndex) => {
+    const texts = t(`templates.retrospective.${key}`, { returnObjects: true });
+    const notes = texts.prompts.map((prompt, noteIndex) => {
+      const x = box.x + GAP + noteIndex * (DEFAULT_NOTE_SIZE + GAP);
+      return buildNote(prompt, color, { ...NOTE_SIZE, x, y: box.y + FIRST_ROW_OFFSET });
     });
-    const notes = prompts.map((prompt, noteIndex) => {
-      const x = getColumnContentX(columnIndex) + noteIndex * (DEFAULT_NOTE_SIZE + GAP);
-      return buildNote(prompt, color, { ...NOTE_SIZE, x, y: FIRST_ROW_Y });
-    });
-    return [...buildColumn(title, heading, columnIndex), ...notes];
+    return [...buildSection(texts, sectionIndex, box), ...notes];
   });
 }
 
 function buildKanban(t: TFunction<'projects'>): DraftItem[] {
   return KANBAN_COLUMNS.flatMap(({ key, color }, columnIndex) => {
-    const { title, heading, prompt } = t(`templates.kanban.${key}`, { returnObjects: true });
+    const texts = t(`templates.kanban.${key}`, { returnObjects: true });
+    const box = { ...KANBAN_COLUMN_SIZE, x: columnIndex * (KANBAN_COLUMN_SIZE.w + GAP), y: 0 };
     const cardBox = {
-      x: getColumnContentX(columnIndex),
-      y: FIRST_ROW_Y,
-      w: CARD_WIDTH,
-      h: CARD_HEIGHT,
+      x: box.x + GAP,
+      y: FIRST_ROW_OFFSET,
+      w: box.w - 2 * GAP,
+      h: DEFAULT_NOTE_SIZE,
     };
-    return [...buildColumn(title, heading, columnIndex), buildNote(prompt, color, cardBox)];
+    return [...buildSection(texts, columnIndex, box), buildNote(texts.prompt, color, cardBox)];
   });
 }
 
