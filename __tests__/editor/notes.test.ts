@@ -81,6 +81,24 @@ describe('addManyNotes', () => {
     expect(board.getItems()).toEqual([]);
   });
 
+  test('fills the vacant cells of the frame in view when a square grid does not fit it', async () => {
+    const items = [buildFrame({ w: 236, h: 502 }), buildNote({ x: 12, y: 54 })];
+    const board = await openTestEditor(items, { camera: { x: 118, y: 251, zoom: 1 } });
+
+    addManyNotes(board.editor, ['A', 'B', 'C', 'D', 'E']);
+
+    expect(formatPositions(board.getItems().slice(2))).toBe('122,54 12,164 122,164 12,274 122,274');
+  });
+
+  test('adds the grid beside a frame that has too few vacant cells', async () => {
+    const frame = buildFrame({ w: 150, h: 150 });
+    const board = await openTestEditor([frame], { camera: { x: 75, y: 75, zoom: 1 } });
+
+    addManyNotes(board.editor, ['A', 'B']);
+
+    expect(formatPositions(board.getItems().slice(1))).toBe('160,25 270,25');
+  });
+
   test('covers no existing note', async () => {
     const largeNote = buildNote({ x: -100, y: -100, w: 300, h: 300 });
     const board = await openTestEditor([largeNote], { camera: { x: 50, y: 50, zoom: 1 } });
@@ -109,6 +127,20 @@ describe('arrangeNotes', () => {
     arrangeNotes(board.editor, layout);
 
     expect(formatPositions(notes.map(board.getItem))).toBe(expectedPositions);
+  });
+
+  test.each(['grid', 'color'])('by %s keeps the notes in their frame', async layout => {
+    const column = buildFrame({ w: 164, h: 726 });
+    const cards = [
+      buildNote({ x: 10, y: 590, style: { fillColor: pink } }),
+      buildNote({ x: 40, y: 600, style: { fillColor: blue } }),
+    ];
+    const board = await openTestEditor([column, ...cards]);
+    board.selectItems(...cards);
+
+    arrangeNotes(board.editor, layout);
+
+    expect(formatPositions(cards.map(board.getItem))).toBe('10,506 10,616');
   });
 
   test('is one undo step', async () => {

@@ -1,4 +1,5 @@
 import type { Point, Size } from '@inkhall/core/geometry/types';
+import { ORIGIN } from '../transforms/boxTransforms';
 
 /** The space between notes, relative to a note's width. */
 export const NOTE_GAP_RATIO = 0.1;
@@ -19,6 +20,11 @@ export function getCellPosition(
     x: origin.x + columnIndex * (cellSize.width + gap),
     y: origin.y + rowIndex * (cellSize.height + gap),
   };
+}
+
+export function getGridSize(cellSize: Size, columnCount: number, rowCount: number): Size {
+  const lastCell = getCellPosition(ORIGIN, cellSize, columnCount - 1, rowCount - 1);
+  return { width: lastCell.x + cellSize.width, height: lastCell.y + cellSize.height };
 }
 
 /** Returns the positions of `cellCount` cells, row by row. */
