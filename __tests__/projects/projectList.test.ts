@@ -105,6 +105,18 @@ test('keeps the rows below a banner when the server is unreachable', async () =>
   expect(getListedNames()).toEqual(['Roadmap', 'Café menu']);
 });
 
+test('does not call a server with an unsupported version unreachable', async () => {
+  const platform = await renderTwoProjects();
+  server.faults.addRule({ kind: 'overrideCapabilities', overrides: { apiVersion: '2.0.0' } });
+  setNetworkConnected(platform, false);
+  setNetworkConnected(platform, true);
+  await screen.findByText('Server version not supported');
+
+  await pullToRefresh();
+
+  expect(screen.queryByText(/reach the server/)).not.toBeOnTheScreen();
+});
+
 test('shows the offline banner without a network', async () => {
   setNetworkConnected(await renderTwoProjects(), false);
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useHasNetwork } from '../../../shared/platform/deviceState';
 import { makeStyles } from '../../../shared/theme/makeStyles';
 import { Banner } from '../../../shared/ui/Banner';
+import { useConnectionState } from '../../connection/hooks/useConnection';
 import { isConnectionError } from '../api/describeRequestError';
 
 interface ProjectListBannerProps {
@@ -15,13 +16,15 @@ export function ProjectListBanner({ error, onRetry }: ProjectListBannerProps): R
   const { t } = useTranslation(['projects', 'common']);
   const styles = useStyles();
   const hasNetwork = useHasNetwork();
+  const { blockReason } = useConnectionState();
 
   if (!hasNetwork) {
     return (
       <Banner tone="warning" icon="cloud-off" message={t('banner.offline')} style={styles.banner} />
     );
   }
-  if (error === null) {
+  // ServerBlockedBanner reports a blocked server.
+  if (error === null || blockReason !== null) {
     return null;
   }
   const actions = [{ label: t('common:retry'), onPress: onRetry }];

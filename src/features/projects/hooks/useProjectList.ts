@@ -3,6 +3,7 @@ import { useIsMutating, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useAccount } from '../../../shared/api/account';
 import { useHasNetwork } from '../../../shared/platform/deviceState';
+import { useConnectionState } from '../../connection/hooks/useConnection';
 import { useSyncEngine } from '../../sync/SyncEngineContext';
 import type { ProjectListEntry } from '../../sync/types';
 import { fetchProjects } from '../api/projectsApi';
@@ -29,6 +30,7 @@ export function useProjectList(): ProjectListResult {
   const syncEngine = useSyncEngine();
   const { entries, hasFetchedList } = useProjectListState();
   const hasNetwork = useHasNetwork();
+  const { blockReason } = useConnectionState();
   const isFocused = useIsFocused();
   const isMutating = useIsMutating({ mutationKey: PROJECT_LIST_KEY }) > 0;
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -36,7 +38,7 @@ export function useProjectList(): ProjectListResult {
   // Part of the key because a flushed queue gives its project a new edited time and thumbnail.
   const unsyncedProjectCount = entries.filter(entry => entry.pendingOpCount > 0).length;
   const { error, refetch } = useQuery({
-    queryKey: [...PROJECT_LIST_KEY, accountKey, unsyncedProjectCount],
+    queryKey: [...PROJECT_LIST_KEY, accountKey, blockReason, unsyncedProjectCount],
     queryFn: async ({ signal }) => {
       await syncEngine.replaceProjects(await fetchProjects(httpClient, signal));
       return null;

@@ -7,6 +7,7 @@ import { makeStyles } from '../../../shared/theme/makeStyles';
 import { useTheme } from '../../../shared/theme/ThemeProvider';
 import { StatusView } from '../../../shared/ui/StatusView';
 import { useToasts } from '../../../shared/ui/toasts';
+import { useConnectionState } from '../../connection/hooks/useConnection';
 import type { ProjectListEntry } from '../../sync/types';
 import { describeRequestError, isConnectionError } from '../api/describeRequestError';
 import { EmptyListIllustration } from '../components/EmptyListIllustration';
@@ -24,6 +25,7 @@ export function ProjectsScreen(): ReactElement {
   const navigation = useRootNavigation();
   const toasts = useToasts();
   const hasNetwork = useHasNetwork();
+  const { blockReason } = useConnectionState();
   const { entries, hasList, error, isRefreshing, refreshList } = useProjectList();
   const [isNewProjectVisible, setIsNewProjectVisible] = useState(false);
   const [selectedEntry, setSelectedEntry] = useState<ProjectListEntry | null>(null);
@@ -63,12 +65,13 @@ export function ProjectsScreen(): ReactElement {
     }
     if (!hasList) {
       const isOffline = !hasNetwork || isConnectionError(error);
+      const message = isOffline ? t('errors.unreachable') : describeRequestError(error, t);
       return (
         <StatusView
           icon={isOffline ? 'cloud-off' : 'error'}
           tone={isOffline ? 'warning' : 'error'}
           title={t('list.loadFailed')}
-          message={isOffline ? t('errors.unreachable') : describeRequestError(error, t)}
+          message={blockReason === null ? message : undefined}
           action={{ label: t('common:tryAgain'), isLoading: isRefreshing, onPress: refreshList }}
         />
       );
