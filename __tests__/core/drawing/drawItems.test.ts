@@ -42,6 +42,18 @@ test('lines of text outside the surface are left out', () => {
   expect(getTexts(drawTestItems([text]))).toEqual(['first']);
 });
 
+test('the fill of a frame does not cover the title of an older frame inside it', () => {
+  const innerFrame = buildFrame({ x: 100, y: 100, w: 200, h: 200, z: 1 });
+  const outerFrame = buildFrame({ z: 2, content: { title: '' } });
+
+  const commands = drawTestItems([innerFrame, outerFrame]);
+
+  const { panelBackground } = THEME_COLORS.light;
+  expect(commands.findLastIndex(command => command.paint?.color === panelBackground)).toBeLessThan(
+    commands.findIndex(command => command.kind === 'text'),
+  );
+});
+
 test('a frame shows its title above its box', () => {
   const title = drawTestItems([buildFrame({ y: 100 })]).find(command => command.kind === 'text');
 

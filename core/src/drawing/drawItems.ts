@@ -1,7 +1,7 @@
 import type { BoardItem } from '../protocol/boardItems';
 import { comparePaintOrder } from '../scene/paintOrder';
 import { drawDocument } from './drawDocument';
-import { drawFrame } from './drawFrame';
+import { drawFrame, drawFrameFills } from './drawFrame';
 import { Drawing } from './Drawing';
 import { drawNote } from './drawNote';
 import { drawUnsupportedItem } from './drawPlaceholder';
@@ -37,6 +37,7 @@ export function drawItems(
   options: DrawOptions,
 ): DrawCommand[] {
   const drawing = new Drawing(surface, options);
+  drawFrameFills(drawing, items);
   [...items].sort(comparePaintOrder).forEach(item => drawItem(drawing, item));
   return drawing.commands;
 }

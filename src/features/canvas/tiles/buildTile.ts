@@ -1,4 +1,5 @@
 import { drawBackground, drawDotGrid } from '@inkhall/core/drawing/drawBackground';
+import { drawFrameFills } from '@inkhall/core/drawing/drawFrame';
 import { Drawing } from '@inkhall/core/drawing/Drawing';
 import { drawItem } from '@inkhall/core/drawing/drawItems';
 import { OcclusionGrid } from '@inkhall/core/drawing/OcclusionGrid';
@@ -60,7 +61,9 @@ export function* buildTile(
   const entries = scene
     .findEntriesInBounds(getSurfaceBounds(surface))
     .filter(entry => !hiddenItemIds.has(entry.item.id));
-  for (const item of yield* findVisibleItems(entries, surface)) {
+  const items = yield* findVisibleItems(entries, surface);
+  drawFrameFills(drawing, items);
+  for (const item of items) {
     drawItem(drawing, item);
     yield;
   }
