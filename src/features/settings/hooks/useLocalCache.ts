@@ -23,8 +23,9 @@ export function useLocalCache(): LocalCache {
 
   const clearing = useMutation({
     mutationFn: async () => {
-      await syncEngine.clearCache();
+      // Files first: on a full disk, the database transaction needs the space that they free.
       await fileCache.removeAllFiles();
+      await syncEngine.clearCache();
     },
     onSettled: () => refetch(),
   });
