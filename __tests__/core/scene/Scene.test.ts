@@ -104,6 +104,14 @@ test('a frame does not contain a larger frame around it', () => {
   expect(new Scene([buildFrame(), innerFrame]).findItemsInFrame(innerFrame)).toEqual([]);
 });
 
+test('the z range leaves out a value that has no safe integer beyond it', () => {
+  const notes = [Number.MIN_SAFE_INTEGER, -2, 7, Number.MAX_SAFE_INTEGER].map(z =>
+    buildNote({ z }),
+  );
+
+  expect(new Scene(notes).getZRange()).toEqual({ minZ: -2, maxZ: 7 });
+});
+
 test('frames are painted first whatever their z', () => {
   expect(comparePaintOrder(buildFrame({ z: 9 }), buildNote({ z: 1 }))).toBeLessThan(0);
 });

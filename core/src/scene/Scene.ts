@@ -8,6 +8,9 @@ import { getAttachedItemIds, isArrowItem, type ArrowItem } from './arrows';
 import { getItemBounds } from './itemBounds';
 import { comparePaintOrder } from './paintOrder';
 
+/** New items go beyond the `z` range, where the server accepts only safe integers. */
+const MAX_TRACKED_Z = 2 ** 52;
+
 /** An item with the bounds under which the R-tree holds it. */
 export interface SceneEntry extends Bounds {
   item: BoardItem;
@@ -83,7 +86,7 @@ export class Scene {
     return this.itemsById.size;
   }
 
-  /** Returns a range that contains every item's `z`. It does not shrink when items are removed. */
+  /** Returns a range that contains every `z` within MAX_TRACKED_Z. It does not shrink when items are removed. */
   getZRange(): { minZ: number; maxZ: number } {
     return { minZ: this.minZ, maxZ: this.maxZ };
   }
@@ -145,8 +148,10 @@ export class Scene {
 
   private addItem(item: BoardItem): void {
     this.itemsById.set(item.id, item);
-    this.minZ = Math.min(this.minZ, item.z);
-    this.maxZ = Math.max(this.maxZ, item.z);
+    if (Math.abs(item.z) <= MAX_TRACKED_Z) {
+      this.minZ = Math.min(this.minZ, item.z);
+      this.maxZ = Math.max(this.maxZ, item.z);
+    }
     if (item.type === 'frame') {
       this.frames.add(item);
     } else if (isArrowItem(item)) {
