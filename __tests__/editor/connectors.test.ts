@@ -1,7 +1,14 @@
 import { duplicateSelection } from '../../src/features/editor/commands/duplicateSelection';
 import { deleteSelection } from '../../src/features/editor/commands/selectionCommands';
 import { SHAPE_OPTIONS_PREFERENCE } from '../../src/features/editor/toolPreferences';
-import { buildDocument, buildNote, buildStroke, buildUnknownItem } from '../support/factories';
+import {
+  buildDocument,
+  buildFrame,
+  buildNote,
+  buildShape,
+  buildStroke,
+  buildUnknownItem,
+} from '../support/factories';
 import { buildArrow, openTestEditor } from './openTestEditor';
 
 const source = buildNote({ x: 100, y: 100 });
@@ -51,6 +58,14 @@ test('an arrow within one item stays free', async () => {
   expect(getTargetIds(arrow)).toEqual([undefined, undefined]);
 });
 
+test('an arrow from a note stays free where it ends inside the shape around that note', async () => {
+  const container = buildShape({ x: 20, y: 20, w: 350, h: 600, z: -1 });
+
+  const arrow = await drawArrow([container, source], [150, 150], [150, 450]);
+
+  expect(getTargetIds(arrow)).toEqual([source.id, undefined]);
+});
+
 test('a connector follows a moved item with no op of its own', async () => {
   const board = await openTestEditor([source, target, connector]);
 
@@ -80,6 +95,18 @@ test('undoing the delete attaches the connector again', async () => {
   expect(getTargetIds(board.getItem(connector))).toEqual([source.id, target.id]);
 });
 
+test('redoing the delete leaves the connector where it was last drawn', async () => {
+  const board = await openTestEditor([source, target, { ...connector, y: 0 }]);
+  board.selectItems(target);
+  deleteSelection(board.editor);
+  board.editor.history.undoStep();
+  board.session.submitEdits([{ kind: 'update', itemId: target.id, payload: { y: -300 } }]);
+
+  board.editor.history.redoStep();
+
+  expect(board.getCurve(connector).end).toEqual({ x: 150, y: -196 });
+});
+
 test('duplicating both items duplicates the connector between the copies', async () => {
   const board = await openTestEditor([source, { ...target, z: 1 }, { ...connector, z: 2 }]);
   board.selectItems(source, target);
@@ -88,6 +115,16 @@ test('duplicating both items duplicates the connector between the copies', async
 
   const [sourceCopy, targetCopy, connectorCopy] = board.getItems().slice(3);
   expect(getTargetIds(connectorCopy)).toEqual([sourceCopy.id, targetCopy.id]);
+});
+
+test('duplicating a frame leaves out a connector that only crosses it', async () => {
+  const frame = buildFrame({ x: 50, y: 250, w: 200, h: 100 });
+  const board = await openTestEditor([source, target, connector, frame]);
+  board.selectItems(frame);
+
+  duplicateSelection(board.editor);
+
+  expect(board.getSelectedIds()).toHaveLength(1);
 });
 
 test('a connector that is duplicated alone is free', async () => {

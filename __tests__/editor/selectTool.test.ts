@@ -2,6 +2,7 @@ import {
   buildDocument,
   buildFrame,
   buildNote,
+  buildShape,
   buildStroke,
   buildUnknownItem,
 } from '../support/factories';
@@ -145,6 +146,25 @@ describe('drag', () => {
     board.dragAlong([100, 40], [135, 75]);
 
     expect(items.map(item => board.getItem(item).x - item.x)).toEqual([35, 35, 0, 0, 0]);
+  });
+
+  test('of a frame leaves the shape around that frame where it is', async () => {
+    const container = buildShape({ x: -200, y: -200, w: 750, h: 750 });
+    const board = await openTestEditor([frame, container]);
+
+    board.dragAlong([100, 40], [135, 75]);
+
+    expect([frame, container].map(item => board.getItem(item).x - item.x)).toEqual([35, 0]);
+  });
+
+  test('keeps the points of a free arrow', async () => {
+    const content = { kind: 'arrow', start: [0, 0], end: [1, 1] };
+    const arrow = buildShape({ x: 100, y: 100, content });
+    const board = await openTestEditor([arrow]);
+
+    board.dragAlong([150, 150], [190, 250]);
+
+    expect(board.getItem(arrow)).toMatchObject({ x: 140, y: 200, content });
   });
 
   test('scrolls at the edge of the screen and keeps the item under the finger', async () => {

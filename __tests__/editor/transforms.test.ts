@@ -159,6 +159,17 @@ describe('rotate handle', () => {
     expect(board.getItem(note)).toMatchObject({ x: 150, y: 100, rotation: Math.PI / 2 });
   });
 
+  test('writes no op when the angle snaps back to where it began', async () => {
+    const board = await openWithSelection(
+      buildNote({ x: 0.1, y: 0.7 }),
+      buildNote({ x: 250.3, y: 300.9 }),
+    );
+
+    dragHandle(board, 'rotate', 0, [2, 20]);
+
+    expect(board.getOpCount()).toBe(0);
+  });
+
   test('rotates several items about their common centre', async () => {
     const notes = [buildNote({ x: 50, y: 300 }), buildNote({ x: 250, y: 300 })];
     const board = await openWithSelection(...notes);

@@ -11,7 +11,13 @@ import {
 import { MAX_UNDO_STEPS } from '../../src/features/editor/history/UndoHistory';
 import { arrangeNotes } from '../../src/features/editor/notes/arrangeNotes';
 import { TOOL_NAMES } from '../../src/features/editor/types';
-import { buildFrame, buildNote, buildStroke, buildUnknownItem } from '../support/factories';
+import {
+  buildCreateEdit,
+  buildFrame,
+  buildNote,
+  buildStroke,
+  buildUnknownItem,
+} from '../support/factories';
 import { buildArrow, openTestEditor } from './openTestEditor';
 
 const note = buildNote({ x: 100, y: 100 });
@@ -68,6 +74,31 @@ test.each([
   board.editor.history.undoStep();
 
   expect([board.getOpCount(), board.notices]).toEqual([opCount, ['stepSkipped']]);
+});
+
+test('does not delete a new note in which someone else has typed since', async () => {
+  const board = await openTestEditor();
+  board.editor.applyEdits([buildCreateEdit(note)]);
+  editAsOtherUser(board, 'update', { content: { text: 'Typed by B' } });
+
+  board.editor.history.undoStep();
+
+  expect(board.getItem(note)).toMatchObject({ content: { text: 'Typed by B' } });
+});
+
+test('leaves the camera at a visible connector whose stored points are off screen', async () => {
+  const target = buildNote({ x: 100, y: 400 });
+  const attachments = { startItemId: note.id, endItemId: target.id };
+  const connector = buildArrow([5000, 5000], [5000, 5200], attachments);
+  const board = await openTestEditor([note, target, connector]);
+  const camera = board.canvas.getCamera();
+  board.selectItems(connector);
+  deleteSelection(board.editor);
+
+  board.editor.history.undoStep();
+  await board.waitForCameraRest();
+
+  expect(board.canvas.getCamera()).toEqual(camera);
 });
 
 test('moves the camera to an undone change that is off screen', async () => {

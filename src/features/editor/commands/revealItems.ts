@@ -1,6 +1,9 @@
 import { hasBoundsOverlap, mergeBounds } from '@inkhall/core/geometry/bounds';
-import { convertBoundsToBox, getBoxBounds } from '@inkhall/core/geometry/boxes';
-import type { Bounds, Box } from '@inkhall/core/geometry/types';
+import { convertBoundsToBox } from '@inkhall/core/geometry/boxes';
+import type { Bounds } from '@inkhall/core/geometry/types';
+import { classifyItem } from '@inkhall/core/protocol/boardItems';
+import type { CanvasItem } from '@inkhall/core/protocol/items';
+import { getItemBounds } from '@inkhall/core/scene/itemBounds';
 import type { CanvasController } from '../../canvas/types';
 import { isBoundsInBox } from '../items/findVacantBounds';
 import { getGroupBounds } from '../items/itemQueries';
@@ -26,10 +29,10 @@ export function revealSelection({ canvas, state }: Editor): void {
   }
 }
 
-/** Moves the camera when all of `changedBoxes`, which must not be empty, are off screen. */
-export function revealOffscreenChange(canvas: CanvasController, changedBoxes: Box[]): void {
+/** Moves the camera when all of `changedItems`, which must not be empty, are off screen. */
+export function revealOffscreenChange(canvas: CanvasController, changedItems: CanvasItem[]): void {
   const visibleBounds = canvas.getVisibleBounds();
-  const changedBounds = changedBoxes.map(getBoxBounds);
+  const changedBounds = changedItems.map(item => getItemBounds(classifyItem(item), canvas.scene));
   if (!changedBounds.some(bounds => hasBoundsOverlap(bounds, visibleBounds))) {
     revealBounds(canvas, changedBounds.reduce(mergeBounds));
   }

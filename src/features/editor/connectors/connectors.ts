@@ -1,3 +1,4 @@
+import { isPointInBox } from '@inkhall/core/geometry/boxes';
 import type { Point } from '@inkhall/core/geometry/types';
 import { applyPatch } from '@inkhall/core/protocol/applyOp';
 import type { BoardItem } from '@inkhall/core/protocol/boardItems';
@@ -75,19 +76,27 @@ export function getRetargetPatch(
   return { ...fields, content: { ...fields.content, startItemId, endItemId } };
 }
 
-/** Returns the patch that gives `arrow` these ends. Two ends on the same item are both left free. */
+/** An end stays free on an item that also contains the other end, since a connector meets its item from outside. */
+function getTargetId({ target }: ArrowEnd, otherEnd: ArrowEnd): string | null {
+  const containsOtherEnd =
+    target && (target.id === otherEnd.target?.id || isPointInBox(otherEnd.point, target));
+  return target && !containsOtherEnd ? target.id : null;
+}
+
+/** Returns the patch that gives `arrow` these ends. */
 export function getArrowEndsPatch(
   arrow: ArrowItem,
   { start, end }: ArrowEnds,
   scene: Scene,
 ): ItemPatch {
-  const isLoop = start.target?.id === end.target?.id;
-  const getTargetId = ({ target }: ArrowEnd): string | null =>
-    target && !isLoop ? target.id : null;
   const fields = getArrowFields(start.point, end.point);
   const attachedArrow = applyPatch(arrow, {
     ...fields,
-    content: { ...fields.content, startItemId: getTargetId(start), endItemId: getTargetId(end) },
+    content: {
+      ...fields.content,
+      startItemId: getTargetId(start, end),
+      endItemId: getTargetId(end, start),
+    },
   });
   return getRetargetPatch(attachedArrow, scene, targetId => targetId);
 }

@@ -1,5 +1,6 @@
 import type { CanvasItem } from '@inkhall/core/protocol/items';
 import type { ItemEdit } from '@inkhall/core/protocol/ops';
+import { unionBy } from 'es-toolkit';
 import { createStore } from 'zustand';
 import type { ProjectSession } from '../../sync/types';
 import { buildRevertEdit, type ItemTransition } from './buildRevertEdit';
@@ -74,7 +75,8 @@ export class UndoHistory {
 
   private submitStep(requestedEdits: ItemEdit[], isUndo: boolean): Step | null {
     const { session, getDependentEdits } = this.options;
-    const edits = [...getDependentEdits(requestedEdits), ...requestedEdits];
+    // A redo repeats the dependent edits of its step, which the current ones replace.
+    const edits = unionBy(getDependentEdits(requestedEdits), requestedEdits, edit => edit.itemId);
     const itemsBefore = new Map(edits.map(({ itemId }) => [itemId, session.getItem(itemId)]));
     if (session.submitEdits(edits, { isUndo }) !== null) {
       return null;

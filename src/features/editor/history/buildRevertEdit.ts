@@ -1,6 +1,7 @@
-import { isKnownItem } from '@inkhall/core/protocol/boardItems';
+import { classifyItem, isKnownItem } from '@inkhall/core/protocol/boardItems';
 import type { CanvasItem } from '@inkhall/core/protocol/items';
 import type { ItemEdit, ItemPatch } from '@inkhall/core/protocol/ops';
+import { getItemText } from '@inkhall/core/text/itemText';
 import { isEqual, mapValues } from 'es-toolkit';
 import { buildCreateEdit, buildDeleteEdit, filterPatch } from '../items/itemEdits';
 
@@ -23,6 +24,7 @@ function getInversePatch(before: CanvasItem, after: CanvasItem): ItemPatch {
 /**
  * Returns the edit that reverts `transition`, or null when nothing is left to revert. It skips
  * each field that someone else has changed, and an item that someone else has deleted or locked.
+ * It never deletes text that someone else has typed.
  */
 export function buildRevertEdit(
   { itemId, before, after }: ItemTransition,
@@ -35,7 +37,8 @@ export function buildRevertEdit(
     return null;
   }
   if (before === undefined) {
-    return buildDeleteEdit(current);
+    const hasForeignText = getItemText(current) !== getItemText(classifyItem(after));
+    return hasForeignText ? null : buildDeleteEdit(current);
   }
   const payload = filterPatch(
     getInversePatch(before, after),

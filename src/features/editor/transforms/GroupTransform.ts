@@ -2,7 +2,12 @@ import type { Box } from '@inkhall/core/geometry/types';
 import { applyPatch } from '@inkhall/core/protocol/applyOp';
 import type { BoardItem, KnownItem } from '@inkhall/core/protocol/boardItems';
 import type { ItemPatch } from '@inkhall/core/protocol/ops';
-import { getArrowFields, isArrowItem, type ArrowItem } from '@inkhall/core/scene/arrows';
+import {
+  getArrowFields,
+  getAttachedItemIds,
+  isArrowItem,
+  type ArrowItem,
+} from '@inkhall/core/scene/arrows';
 import { DEFAULT_FONT_SIZE } from '@inkhall/core/scene/itemDefaults';
 import type { Scene } from '@inkhall/core/scene/Scene';
 import { partition, uniq } from 'es-toolkit';
@@ -11,7 +16,13 @@ import { buildUpdateEdits } from '../items/itemEdits';
 import { filterEditableItems, includeFrameContents, isEditableItem } from '../items/itemQueries';
 import { getSelectionBox } from '../selection/selectionGeometry';
 import type { Editor } from '../types';
-import { IDENTITY_TRANSFORM, transformBox, transformPoint, type Transform } from './boxTransforms';
+import {
+  IDENTITY_TRANSFORM,
+  isIdentityTransform,
+  transformBox,
+  transformPoint,
+  type Transform,
+} from './boxTransforms';
 
 /** Moves, scales or rotates the selection with the contents of its frames, first as a preview. */
 export class GroupTransform {
@@ -57,6 +68,10 @@ export class GroupTransform {
   }
 
   commitTransform(): void {
+    // Rounding errors would otherwise make an undo step with no visible effect.
+    if (isIdentityTransform(this.transform)) {
+      return;
+    }
     const items = filterEditableItems(Array.from(this.itemsById.values()), this.scene);
     this.editor.applyEdits(buildUpdateEdits(items, item => this.getPatch(item)));
   }
@@ -76,8 +91,8 @@ export class GroupTransform {
   }
 
   private getPatch(item: KnownItem): ItemPatch {
-    if (isArrowItem(item)) {
-      return this.getArrowPatch(item);
+    if (isArrowItem(item) && getAttachedItemIds(item).length > 0) {
+      return this.getConnectorPatch(item);
     }
     const box = transformBox(item, this.transform);
     const { scale } = this.transform;
@@ -86,7 +101,7 @@ export class GroupTransform {
       : box;
   }
 
-  private getArrowPatch(arrow: ArrowItem): ItemPatch {
+  private getConnectorPatch(arrow: ArrowItem): ItemPatch {
     const { start, end } = getArrowEnds(arrow, this.scene);
     const fields = getArrowFields(
       transformPoint(start.point, this.transform),

@@ -15,6 +15,10 @@ export interface Transform {
 
 export const IDENTITY_TRANSFORM: Transform = { pivot: ORIGIN, scale: 1, angle: 0, offset: ORIGIN };
 
+export function isIdentityTransform({ scale, angle, offset }: Transform): boolean {
+  return scale === 1 && angle === 0 && offset.x === 0 && offset.y === 0;
+}
+
 /** A corner as fractions of the box's width and height. */
 export interface Corner {
   x: number;
