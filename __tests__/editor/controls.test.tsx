@@ -116,13 +116,20 @@ describe('context bar', () => {
   });
 
   test.each([
-    ['above a selection in the middle', { y: 300, h: 100 }, 228],
-    ['below a selection at the top', { y: 20, h: 100 }, 144],
-    ['at the top edge for a selection taller than the screen', { y: -50, h: 900 }, 6],
-  ])('is %s', (_name, extent, expectedTop) => {
+    ['above a selection in the middle', { y: 300, h: 100 }, 0, 228],
+    ['below a selection at the top', { y: 20, h: 100 }, 0, 144],
+    ['below a selection that is just under a banner', { y: 100, h: 100 }, 80, 224],
+    ['at the top edge for a selection taller than the screen', { y: -50, h: 900 }, 0, 6],
+  ])('is %s', (_name, extent, bannersHeight, expectedTop) => {
     const geometry = { outline: { x: 100, w: 100, rotation: 0, ...extent }, handles: [] };
+    const coveredEdges = { top: bannersHeight, bottom: 120 };
 
-    const { barTop } = getContextBarPosition(geometry, { width: 390, height: 780 }, 120, 52);
+    const { barTop } = getContextBarPosition(
+      geometry,
+      { width: 390, height: 780 },
+      coveredEdges,
+      52,
+    );
 
     expect(barTop).toBe(expectedTop);
   });

@@ -46,6 +46,14 @@ test('a tap outside the item commits the draft', async () => {
   expect(board.getItem(note).content.text).toBe('Typed');
 });
 
+test('editing the item of the open draft again continues with the typed text', async () => {
+  const board = await openDraft(note, 'Typed');
+
+  board.editor.startTextEditing(note.id);
+
+  expect(board.getDraft().text).toBe('Typed');
+});
+
 test('leaving the project commits the draft', async () => {
   const board = await openDraft(note, 'Typed');
 
@@ -68,6 +76,16 @@ test('a draft survives termination of the app', async () => {
   const board = await openDraft(note, 'Half a thought');
 
   expect(getDraftAfterRestart(board)).toMatchObject({ item: note, text: 'Half a thought' });
+});
+
+test('a stored draft is shown in a notice when the project opens without write access', async () => {
+  const board = await openDraft(note, OVERLONG_TEXT);
+  board.editor.dispose();
+  board.setRole('viewer');
+
+  getDraftAfterRestart(board);
+
+  expect(getLostTexts(board)).toEqual([['readOnly', OVERLONG_TEXT]]);
 });
 
 test('a committed draft is not restored', async () => {
@@ -102,6 +120,15 @@ describe('the text limit', () => {
     board.tapAt([300, 700]);
 
     expect([board.getDraft().text, board.notices]).toEqual([OVERLONG_TEXT, ['textTooLong']]);
+  });
+
+  test('shows no message for remote changes after the item of a longer draft is deleted', async () => {
+    const board = await openDraft(note, OVERLONG_TEXT);
+
+    board.receiveItems([{ ...note, deleted: true }]);
+    board.receiveItems([buildNote()]);
+
+    expect(board.notices).toEqual([]);
   });
 
   test('keeps a longer draft for the next time that the project opens', async () => {

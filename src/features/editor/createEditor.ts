@@ -35,6 +35,7 @@ class ProjectEditor implements Editor {
     textDraft: null,
     canEdit: false,
     controlsHeight: 0,
+    bannersHeight: 0,
   }));
   readonly penProgress = createEmitter<PenProgress>();
   readonly documentTaps = createEmitter<DocumentItem>();
@@ -99,8 +100,11 @@ class ProjectEditor implements Editor {
   }
 
   startTextEditing(itemId: string): void {
+    if (!this.state.getState().canEdit || !this.textEditing.commitDraft()) {
+      return;
+    }
     const item = this.canvas.scene.getItem(itemId);
-    if (!this.state.getState().canEdit || !item || !canHoldText(item)) {
+    if (!item || !canHoldText(item)) {
       return;
     }
     if (isLockedItem(item)) {
@@ -139,7 +143,11 @@ class ProjectEditor implements Editor {
 
   private updateAccess(): void {
     const { isReady } = this.canvas.state.getState();
-    const canEdit = isReady && !this.isSuspended && canWriteProject(this.session.state.getState());
+    const canWrite = canWriteProject(this.session.state.getState());
+    if (isReady && !canWrite) {
+      this.textEditing.reportUnwritableDraft();
+    }
+    const canEdit = isReady && canWrite && !this.isSuspended;
     if (canEdit === this.state.getState().canEdit) {
       return;
     }

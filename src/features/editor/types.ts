@@ -24,6 +24,8 @@ export interface EditorState {
   canEdit: boolean;
   /** How much of the canvas's bottom edge the toolbar or the keyboard bar covers, in points. */
   controlsHeight: number;
+  /** How much of the canvas's top edge banners cover, in points. */
+  bannersHeight: number;
 }
 
 /** A stroke whose pointer is still down. `itemId` becomes the id of the saved item. */

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useStore } from 'zustand';
 import { useToastOffset } from '../../../shared/ui/toasts';
@@ -11,6 +11,7 @@ export function EditorControls(toolbarProps: ToolbarProps): ReactElement {
   const { editor } = toolbarProps;
   const editedItem = useStore(editor.state, state => state.textDraft?.item);
   useToastOffset(useStore(editor.state, state => state.controlsHeight));
+  useEffect(() => () => editor.canvas.setControlInsets({}), [editor]);
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     const controlsHeight = nativeEvent.layout.height;

@@ -1,6 +1,6 @@
 import { getBoundsCenter, getPointsBounds, hasBoundsOverlap } from '@inkhall/core/geometry/bounds';
 import { getBoxCorners } from '@inkhall/core/geometry/boxes';
-import type { Size } from '@inkhall/core/geometry/types';
+import type { Insets, Size } from '@inkhall/core/geometry/types';
 import { clamp } from 'es-toolkit';
 import { CONTROL_HEIGHT } from '../../../shared/theme/tokens';
 import type { SelectionGeometry } from './selectionGeometry';
@@ -23,20 +23,21 @@ interface ContextBarPosition {
 export function getContextBarPosition(
   { outline, handles }: SelectionGeometry,
   { width, height }: Size,
-  controlsHeight: number,
+  coveredEdges: Pick<Insets, 'top' | 'bottom'>,
   panelHeight: number,
 ): ContextBarPosition | null {
   const bounds = getPointsBounds([...getBoxCorners(outline), ...handles.map(({ point }) => point)]);
   if (!hasBoundsOverlap(bounds, { minX: 0, minY: 0, maxX: width, maxY: height })) {
     return null;
   }
-  const maxBottom = height - controlsHeight - MARGIN;
+  const minTop = coveredEdges.top + MARGIN;
+  const maxBottom = height - coveredEdges.bottom - MARGIN;
   const findFittingTop = (tops: number[], viewHeight: number): number | undefined =>
-    tops.find(top => top >= MARGIN && top + viewHeight <= maxBottom);
+    tops.find(top => top >= minTop && top + viewHeight <= maxBottom);
 
   const aboveSelection = Math.min(bounds.minY - HANDLE_CLEARANCE, maxBottom) - CONTROL_HEIGHT;
   const belowSelection = bounds.maxY + HANDLE_CLEARANCE;
-  const barTop = findFittingTop([aboveSelection, belowSelection], CONTROL_HEIGHT) ?? MARGIN;
+  const barTop = findFittingTop([aboveSelection, belowSelection], CONTROL_HEIGHT) ?? minTop;
 
   const aboveBar = barTop - MARGIN - panelHeight;
   const belowBar = barTop + CONTROL_HEIGHT + MARGIN;

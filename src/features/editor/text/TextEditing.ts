@@ -2,7 +2,6 @@ import { applyPatch } from '@inkhall/core/protocol/applyOp';
 import type { ItemEdit, ItemPatch } from '@inkhall/core/protocol/ops';
 import { getItemText } from '@inkhall/core/text/itemText';
 import type { LostTextReport } from '../../sync/types';
-import { canWriteProject } from '../../sync/canWriteProject';
 import { buildCreateEdit, buildDeleteEdit, buildUpdateEdits } from '../items/itemEdits';
 import { isLockedItem, isSupportedItem } from '../items/itemQueries';
 import type { Editor } from '../types';
@@ -71,8 +70,7 @@ export class TextEditing {
     }
     this.closeDraft();
     const isRefused = draft.text !== draft.initialText && !this.submitDraft(draft);
-    // After a loss of write access, the session stores the refused text and shows it in a notice.
-    if (isRefused && canWriteProject(editor.session.state.getState())) {
+    if (isRefused) {
       this.openDraft(draft);
       return false;
     }
@@ -88,8 +86,21 @@ export class TextEditing {
     }
   }
 
+  /** After a loss of write access, moves the text of the stored draft to a notice. */
+  reportUnwritableDraft(): void {
+    const draft = this.getStoredDraft();
+    if (draft === null) {
+      return;
+    }
+    this.editor.session.localState.setValue(DRAFT_STORAGE_KEY, null);
+    this.closeDraft();
+    if (draft.text !== draft.initialText) {
+      this.reportLostText({ reason: 'readOnly', text: draft.text, item: draft.item });
+    }
+  }
+
   restoreDraft(): void {
-    const draft = parseStoredDraft(this.editor.session.localState.getValue(DRAFT_STORAGE_KEY));
+    const draft = this.getStoredDraft();
     if (draft !== null) {
       this.openDraft(draft);
       this.refreshDraftItem();
@@ -105,7 +116,7 @@ export class TextEditing {
     }
     if (item && canHoldText(item)) {
       this.editor.state.setState({ textDraft: { ...draft, item, isNewItem: false } });
-    } else if (!draft.isNewItem) {
+    } else if (!draft.isNewItem && countExcessCodePoints(draft.text) === 0) {
       this.commitDraft();
     }
   }
@@ -114,14 +125,18 @@ export class TextEditing {
     return this.editor.state.getState().textDraft;
   }
 
+  private getStoredDraft(): TextDraft | null {
+    return parseStoredDraft(this.editor.session.localState.getValue(DRAFT_STORAGE_KEY));
+  }
+
   private saveDraft(textDraft: TextDraft): void {
     this.editor.state.setState({ textDraft });
     this.editor.session.localState.setValue(DRAFT_STORAGE_KEY, textDraft);
   }
 
   private closeDraft(): void {
-    this.editor.canvas.setEditedItemId(null);
     this.editor.state.setState({ textDraft: null });
+    this.editor.canvas.setEditedItemId(null);
   }
 
   /** Returns false when the session refused the draft. */

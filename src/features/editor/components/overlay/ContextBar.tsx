@@ -48,12 +48,13 @@ export function ContextBar({ editor, items, geometry }: ContextBarProps): ReactE
   const { t } = useTranslation('editor');
   const styles = useStyles();
   const size = useStore(editor.canvas.state, state => state.size);
-  const controlsHeight = useStore(editor.state, state => state.controlsHeight);
+  const top = useStore(editor.state, state => state.bannersHeight);
+  const bottom = useStore(editor.state, state => state.controlsHeight);
   const [isColorPanelOpen, setIsColorPanelOpen] = useState(false);
   const isLocked = items.some(isLockedItem);
   const palettes = useMemo(() => (isLocked ? [] : getPaletteUsages(items)), [items, isLocked]);
   const panelHeight = palettes.length * MIN_TOUCH_TARGET + 2 * PANEL_INSET;
-  const position = getContextBarPosition(geometry, size, controlsHeight, panelHeight);
+  const position = getContextBarPosition(geometry, size, { top, bottom }, panelHeight);
   if (position === null) {
     return null;
   }
