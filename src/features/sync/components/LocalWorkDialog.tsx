@@ -21,7 +21,7 @@ export function LocalWorkDialog({ session, dialog }: LocalWorkDialogProps): Reac
 
   function handleSave(): void {
     saveMutation.mutate(work, {
-      onSuccess: newProject => navigation.navigate('Workspace', { projectId: newProject.id }),
+      onSuccess: newProject => navigation.replace('Workspace', { projectId: newProject.id }),
     });
   }
 
