@@ -72,6 +72,12 @@ test("applies a PDF page's rotation", async () => {
   expect(await readImageSize(data)).toEqual({ width: 512, height: 1024 });
 });
 
+test('rounds up a fractional width', async () => {
+  const { data } = await fetchPage(await buildPdf([LANDSCAPE_PAGE]), { width: 390 * 2.625 });
+
+  expect((await readImageSize(data)).width).toBe(1024);
+});
+
 test('caps the width', async () => {
   const { data } = await fetchPage(await buildPdf([LANDSCAPE_PAGE]), { width: 1_000_000 });
 

@@ -55,6 +55,7 @@ describe('upload', () => {
   test.each([
     ['percent-encoded', encodeURIComponent('季度报告 100% 🎉.PDF'), '季度报告 100% 🎉.PDF'],
     ['UTF-8', 'تقرير 50%.pdf', 'تقرير 50%.pdf'],
+    ['falsely percent-encoded', '50%DE.pdf', '50%DE.pdf'],
     ['control character', 'a%00b.pdf', 'ab.pdf'],
   ])('normalises a %s file name', async (_form, sentName, expectedName) => {
     const { data } = await client.uploadFile(projectId, sentName, pdf);
@@ -77,6 +78,20 @@ describe('upload', () => {
     const response = await client.uploadFile(projectId, fileName, bytes);
 
     expect(response).toMatchObject({ status: 415, data: { code: 'unsupported_type' } });
+  });
+
+  test('accepts a PDF with bytes before its header, as PDF readers do', async () => {
+    const { data } = await client.uploadFile(
+      projectId,
+      'Plan.pdf',
+      Buffer.concat([Buffer.from('\r\n'), pdf]),
+    );
+
+    expect(data).toMatchObject({ mimeType: 'application/pdf', pageCount: 2 });
+  });
+
+  test('refuses a body that is not multipart with 415', async () => {
+    expect((await client.httpClient.post(`/projects/${projectId}/assets`, {})).status).toBe(415);
   });
 
   test('accepts an encrypted PDF without a page count', async () => {
@@ -165,6 +180,18 @@ describe('download', () => {
     expect(response.status).toBe(206);
     expect(response.headers['content-range']).toBe(`bytes 10-19/${pdf.length}`);
     expect(response.data).toEqual(pdf.subarray(10, 20));
+  });
+
+  test('answers a range past the end with the size and a JSON error', async () => {
+    const response = await client.httpClient.get(`/projects/${projectId}/assets/${assetId}`, {
+      headers: { Range: `bytes=${pdf.length}-` },
+    });
+
+    expect(response).toMatchObject({
+      status: 416,
+      headers: { 'content-range': `bytes */${pdf.length}` },
+      data: { code: 'invalid_request' },
+    });
   });
 
   test('forbids caching and inline display', async () => {

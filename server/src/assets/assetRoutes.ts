@@ -17,11 +17,11 @@ import { sendFile } from './sendFile';
 
 const DEFAULT_PAGE_IMAGE_WIDTH = 1024;
 
-const positiveIntegerSchema = z.coerce.number().int().positive();
+const positiveNumberSchema = z.coerce.number().positive();
 const assetParamsSchema = projectParamsSchema.extend({ assetId: idSchema });
-const pageParamsSchema = assetParamsSchema.extend({ pageNumber: positiveIntegerSchema });
+const pageParamsSchema = assetParamsSchema.extend({ pageNumber: positiveNumberSchema.int() });
 const pageQuerySchema = z.object({
-  width: positiveIntegerSchema.default(DEFAULT_PAGE_IMAGE_WIDTH),
+  width: positiveNumberSchema.default(DEFAULT_PAGE_IMAGE_WIDTH),
 });
 
 async function requireReadableAsset(

@@ -6,6 +6,7 @@ import { MAX_FILE_BYTES } from '@inkhall/core/protocol/limits';
 import { idSchema } from '@inkhall/core/protocol/scalars';
 import type { FastifyRequest } from 'fastify';
 import { HttpError } from '../http/HttpError';
+import { readMultipartBody } from '../http/multipartBody';
 
 const MAX_MULTIPART_OVERHEAD_BYTES = 16 * 1024;
 const MAX_FILE_NAME_LENGTH = 255;
@@ -19,9 +20,14 @@ export interface ReceivedUpload {
 }
 
 /** React Native percent-encodes a file name, while other clients send it as UTF-8. */
+function decodeFileName(rawName: string): string {
+  const decodedName = unescape(rawName);
+  const isEncoded = PERCENT_ENCODED_PATTERN.test(rawName) && !decodedName.includes('\uFFFD');
+  return isEncoded ? decodedName : rawName;
+}
+
 function normalizeFileName(rawName: string): string {
-  const decodedName = PERCENT_ENCODED_PATTERN.test(rawName) ? unescape(rawName) : rawName;
-  const codePoints = [...decodedName.replace(/[\p{Control}\p{Surrogate}]/gu, '')];
+  const codePoints = [...decodeFileName(rawName).replace(/[\p{Control}\p{Surrogate}]/gu, '')];
   return codePoints.slice(-MAX_FILE_NAME_LENGTH).join('');
 }
 
@@ -59,13 +65,5 @@ export async function receiveUpload(
   if (Number(request.headers['content-length']) > MAX_FILE_BYTES + MAX_MULTIPART_OVERHEAD_BYTES) {
     throw createTooLargeError();
   }
-  try {
-    return await readParts(request, filePath);
-  } catch (error) {
-    const isDiskError = error instanceof Error && 'syscall' in error;
-    if (error instanceof HttpError || isDiskError) {
-      throw error;
-    }
-    throw new HttpError('invalid_request', `The multipart body is invalid: ${String(error)}`);
-  }
+  return readMultipartBody(request, () => readParts(request, filePath));
 }
