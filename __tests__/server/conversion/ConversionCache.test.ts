@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdtemp, writeFile } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { ConversionCache } from '@inkhall/server/conversion/ConversionCache';
@@ -17,6 +17,8 @@ beforeEach(async () => {
   writeOutput = jest.fn(outputPath => writeFile(outputPath, Buffer.alloc(FILE_BYTES)));
 });
 
+afterEach(() => rm(options.assetDirectory, { recursive: true }));
+
 test('shares one conversion between concurrent requests', async () => {
   await Promise.all([cache.getFilePath(['a'], writeOutput), cache.getFilePath(['a'], writeOutput)]);
 
@@ -29,6 +31,14 @@ test('reuses a file after a restart', async () => {
   await (await ConversionCache.open(options)).getFilePath(['a'], writeOutput);
 
   expect(writeOutput).toHaveBeenCalledTimes(1);
+});
+
+test('converts again after an administrator removes the cache directory', async () => {
+  await rm(path.dirname(await cache.getFilePath(['a'], writeOutput)), { recursive: true });
+
+  const filePath = await cache.getFilePath(['a'], outputPath => writeFile(outputPath, 'new'));
+
+  expect(await readFile(filePath, 'utf8')).toBe('new');
 });
 
 test('removes the least recently used file past maxSizeBytes', async () => {

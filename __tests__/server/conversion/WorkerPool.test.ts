@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { WorkerPool } from '@inkhall/server/conversion/WorkerPool';
+import { IDLE_TIMEOUT_MS, WorkerPool } from '@inkhall/server/conversion/WorkerPool';
 
 const SCRIPT_PATH = path.join(__dirname, 'testWorker.ts');
 
@@ -29,6 +29,17 @@ test('replaces a worker that crashed', async () => {
   await expect(pool.runTask('crashProcess')).rejects.toMatchObject({ code: 'too_large' });
 
   expect(await pool.runTask('getProcessId')).toBeGreaterThan(0);
+});
+
+test('replaces a worker that was idle for IDLE_TIMEOUT_MS', async () => {
+  jest.useFakeTimers({ doNotFake: ['nextTick'] });
+  pool = new WorkerPool(SCRIPT_PATH, 1);
+  const firstProcessId = await pool.runTask('getProcessId');
+
+  jest.advanceTimersByTime(IDLE_TIMEOUT_MS);
+  jest.useRealTimers();
+
+  expect(await pool.runTask('getProcessId')).not.toBe(firstProcessId);
 });
 
 test("does not pass the server's environment to a worker", async () => {

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import type { FastifyBaseLogger } from 'fastify';
@@ -41,6 +42,7 @@ export class ConversionCache {
       max: MAX_FILE_COUNT,
       maxSize: options.maxSizeBytes,
       sizeCalculation: sizeBytes => Math.max(1, sizeBytes),
+      noDisposeOnSet: true,
       dispose: (_sizeBytes, filePath) => {
         rm(filePath, { force: true }).catch((error: unknown) =>
           options.logger.warn({ err: error }, 'Removing a cached conversion failed'),
@@ -59,7 +61,8 @@ export class ConversionCache {
   async getFilePath(key: unknown[], conversion: Conversion): Promise<string> {
     const fileName = createHash('sha256').update(JSON.stringify(key)).digest('hex');
     const filePath = path.join(this.directory, fileName);
-    if (this.sizeBytesByPath.get(filePath) !== undefined) {
+    // An administrator may empty the cache while the server runs.
+    if (this.sizeBytesByPath.get(filePath) !== undefined && existsSync(filePath)) {
       return filePath;
     }
     const refusal = this.refusalByPath.get(filePath);
@@ -78,6 +81,7 @@ export class ConversionCache {
       await runInTemporaryDirectory(this.options.assetDirectory, async directory => {
         const outputPath = path.join(directory, 'output');
         await conversion(outputPath);
+        await this.createDirectory();
         await rename(outputPath, filePath);
       });
       this.sizeBytesByPath.set(filePath, (await stat(filePath)).size);
@@ -91,8 +95,12 @@ export class ConversionCache {
     }
   }
 
-  private async loadIndex(): Promise<void> {
+  private async createDirectory(): Promise<void> {
     await mkdir(this.directory, { recursive: true, mode: 0o700 });
+  }
+
+  private async loadIndex(): Promise<void> {
+    await this.createDirectory();
     const fileNames = await readdir(this.directory);
     const files = await Promise.all(
       fileNames.map(async fileName => {

@@ -7,6 +7,9 @@ import { addMemoryLimit } from './memoryLimit';
 /** Below the process's memory limit, so that V8 collects garbage before an allocation fails. */
 const MAX_HEAP_MEGABYTES = 1024;
 
+/** A worker retains the memory of its largest task until it exits. Longer than any task. */
+export const IDLE_TIMEOUT_MS = 10 * 60_000;
+
 /** An HttpError that a task threw. Its class is lost between processes. */
 const refusalSchema = z.object({
   code: z.enum(['not_found', 'too_large', 'unsupported_type', 'invalid_request']),
@@ -35,22 +38,26 @@ function createProcessPool(scriptPath: string, maxWorkers: number): Pool {
  * thread, a process can be killed inside a native decoder, and its crash spares the server.
  */
 export class WorkerPool<Tasks extends TaskTable> {
-  private readonly pool: Pool;
+  private pool: Pool | null = null;
+  private idleTimer: NodeJS.Timeout | undefined;
   private isClosed = false;
 
   constructor(
-    scriptPath: string,
-    maxWorkers: number,
+    private readonly scriptPath: string,
+    private readonly maxWorkers: number,
     private readonly timeoutMs = JOB_TIMEOUT_MS,
-  ) {
-    this.pool = createProcessPool(scriptPath, maxWorkers);
-  }
+  ) {}
 
   async runTask<Name extends keyof Tasks & string>(
     taskName: Name,
     ...parameters: Parameters<Tasks[Name]>
   ): Promise<Awaited<ReturnType<Tasks[Name]>>> {
     this.requireOpenPool();
+    this.pool ??= createProcessPool(this.scriptPath, this.maxWorkers);
+    clearTimeout(this.idleTimer);
+    this.idleTimer = setTimeout(() => {
+      this.stopWorkers().catch(process.emitWarning);
+    }, IDLE_TIMEOUT_MS);
     try {
       return await this.pool.exec<Tasks[Name]>(taskName, parameters).timeout(this.timeoutMs);
     } catch (error) {
@@ -59,9 +66,16 @@ export class WorkerPool<Tasks extends TaskTable> {
     }
   }
 
-  async close(): Promise<void> {
+  close(): Promise<void> {
     this.isClosed = true;
-    await this.pool.terminate(true);
+    clearTimeout(this.idleTimer);
+    return this.stopWorkers();
+  }
+
+  private async stopWorkers(): Promise<void> {
+    const { pool } = this;
+    this.pool = null;
+    await pool?.terminate(true);
   }
 
   private requireOpenPool(): void {
