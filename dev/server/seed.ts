@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { TokenResponse, User } from '@inkhall/core/protocol/accounts';
-import { getItemFields, type CanvasItem, type ItemFields } from '@inkhall/core/protocol/items';
+import {
+  canvasItemSchema,
+  getItemFields,
+  type CanvasItem,
+  type ItemFields,
+} from '@inkhall/core/protocol/items';
 import type { ItemEdit } from '@inkhall/core/protocol/ops';
 import type { Project, Role } from '@inkhall/core/protocol/projects';
 import { hashPassword } from '@inkhall/server/auth/passwords';
@@ -92,6 +97,14 @@ export async function commitEdits(
   }
   rooms?.broadcastItemChanges(projectId, changes);
   return changes.items;
+}
+
+export async function listLiveItems(store: Store, projectId: string): Promise<CanvasItem[]> {
+  const pages: string[][] = [];
+  await store.items.scanLiveJson(projectId, async page => {
+    pages.push(page);
+  });
+  return pages.flat().map(json => canvasItemSchema.parse(JSON.parse(json)));
 }
 
 /** Creates a project, and returns it as its owner sees it. */

@@ -25,6 +25,7 @@ import { addSampleProjects } from './samples/addSampleProjects';
 import {
   DEFAULT_LIFETIMES,
   commitEdits,
+  listLiveItems,
   seedProject,
   seedTestAccounts,
   type ProjectSeed,
@@ -59,6 +60,7 @@ export interface StandInServer {
   seedProject(seed?: ProjectSeed): Promise<SeededProject>;
   /** Commits and broadcasts `edits` as if from another phone. */
   commitEdits(projectId: string, author: User, edits: ItemEdit[]): Promise<CanvasItem[]>;
+  listLiveItems(projectId: string): Promise<CanvasItem[]>;
   /** Signs `user` in without a password. */
   startSession(user: User): Promise<TokenResponse>;
   close(): Promise<void>;
@@ -143,6 +145,7 @@ export async function startStandInServer(options: StandInOptions = {}): Promise<
     requests,
     seedProject: seed => seedProject(context, seed),
     commitEdits: (projectId, author, edits) => commitEdits(context, projectId, author, edits),
+    listLiveItems: projectId => listLiveItems(store, projectId),
     startSession: user => startSession(context, user),
     async close() {
       faults.dropConnections();

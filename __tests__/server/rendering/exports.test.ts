@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { PDFiumLibrary } from '@hyzyla/pdfium';
 import { NOTE_COLORS } from '@inkhall/core/design/palettes';
 import { MAX_COORDINATE } from '@inkhall/core/protocol/limits';
+import { MAX_BOARD_BYTES } from '@inkhall/server/rendering/BoardRenderer';
 import sharp from 'sharp';
 import { startStandInServer } from '../../../dev/server/startStandInServer';
 import { TEST_ACCOUNTS } from '../../../dev/server/testAccounts';
@@ -150,6 +151,46 @@ describe('PDF', () => {
       expect(await readPageTexts(data)).toEqual([text]);
     },
   );
+});
+
+describe('after an edit during a download', () => {
+  let url, firstResponse;
+
+  beforeEach(async () => {
+    const { project } = await server.seedProject({ items: [buildNote()] });
+    url = `/projects/${project.id}/export?format=pdf`;
+    firstResponse = await client.getFile(url);
+    const edit = buildCreateEdit(buildNote({ x: 500, content: { text: 'Added' } }));
+    await server.commitEdits(project.id, TEST_ACCOUNTS.editor, [edit]);
+  });
+
+  test('the next range comes from the same file', async () => {
+    const headers = { Range: 'bytes=100-', 'If-Range': firstResponse.headers.etag };
+
+    const { data } = await client.getFile(url, headers);
+
+    expect(data.equals(firstResponse.data.subarray(100))).toBe(true);
+  });
+
+  test('a new download shows the edit', async () => {
+    const { data } = await client.getFile(url, { Range: 'bytes=0-' });
+
+    expect(await readPageTexts(data)).toEqual([expect.stringContaining('Added')]);
+  });
+});
+
+test('refuses a board over MAX_BOARD_BYTES and names the limit', async () => {
+  const itemJson = JSON.stringify('a'.repeat(MAX_BOARD_BYTES / 64));
+  jest
+    .spyOn(server.store.items, 'scanLiveJson')
+    .mockImplementationOnce((_projectId, handlePage) => handlePage(Array(64).fill(itemJson)));
+
+  const { data } = await exportItems([buildNote()], 'format=png');
+
+  expect(JSON.parse(data)).toEqual({
+    code: 'too_large',
+    message: expect.stringContaining('MAX_BOARD_BYTES'),
+  });
 });
 
 test('answers 422 for an empty board', async () => {

@@ -41,6 +41,12 @@ function buildAsset(projectId: string) {
   };
 }
 
+async function scanAllJson(store, projectId) {
+  const itemsJson = [];
+  await store.items.scanLiveJson(projectId, async page => itemsJson.push(...page));
+  return itemsJson;
+}
+
 describe.each(STORE_IMPLEMENTATIONS)('$name', ({ openStore }) => {
   let store: Store;
   let project;
@@ -162,7 +168,7 @@ describe.each(STORE_IMPLEMENTATIONS)('$name', ({ openStore }) => {
     );
 
     expect(outcomes.sort()).toEqual([false, true]);
-    expect(await store.items.listLiveJson(project.id)).toHaveLength(1);
+    expect(await scanAllJson(store, project.id)).toHaveLength(1);
   });
 
   test('keeps items with the same id apart in two projects', async () => {
@@ -172,7 +178,14 @@ describe.each(STORE_IMPLEMENTATIONS)('$name', ({ openStore }) => {
     await store.items.commitSlice(project.id, buildCommit([item]));
     await store.items.commitSlice(otherProject.id, buildCommit([{ ...item, json: '"other"' }]));
 
-    expect(await store.items.listLiveJson(project.id)).toEqual([item.json]);
+    expect(await scanAllJson(store, project.id)).toEqual([item.json]);
+  });
+
+  test('scans all items of a project that has several pages', async () => {
+    const items = Array.from({ length: 600 }, (_, index) => buildItemRecord(index + 1));
+    await store.items.commitSlice(project.id, buildCommit(items));
+
+    expect(new Set(await scanAllJson(store, project.id)).size).toBe(items.length);
   });
 
   test('replaces an item with its tombstone', async () => {
@@ -186,7 +199,7 @@ describe.each(STORE_IMPLEMENTATIONS)('$name', ({ openStore }) => {
     );
 
     expect(await store.items.listChangedJson(project.id, UNBOUNDED_PAGE)).toEqual([tombstone.json]);
-    expect(await store.items.listLiveJson(project.id)).toEqual([]);
+    expect(await scanAllJson(store, project.id)).toEqual([]);
   });
 
   test.each([

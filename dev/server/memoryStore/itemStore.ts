@@ -28,6 +28,12 @@ export function createItemStore({ projectsById }: MemoryState): ItemStore {
       listItems(projectId)
         .filter(item => !item.deleted)
         .map(item => item.json),
+    scanLiveJson: (projectId, handlePage) =>
+      handlePage(
+        listItems(projectId)
+          .filter(item => !item.deleted)
+          .map(item => item.json),
+      ),
     async readSlice(projectId, itemIds, opIds) {
       const project = projectsById.get(projectId);
       if (!project || project.fields.deleted) {

@@ -1,6 +1,5 @@
-import { createWriteStream } from 'node:fs';
+import { appendFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { MIN_PAGE_IMAGE_WIDTH, PAGE_IMAGE_WIDTHS } from '@inkhall/core/documents/pageImages';
 import pLimit from 'p-limit';
 import type { AssetConverter } from '../assets/AssetConverter';
@@ -8,6 +7,7 @@ import type { ServerContext } from '../context';
 import { isRefusal, type ConversionCache } from '../conversion/ConversionCache';
 import { JobQueue } from '../conversion/JobQueue';
 import { WorkerPool } from '../conversion/WorkerPool';
+import { HttpError } from '../http/HttpError';
 import type { ProjectRecord } from '../store/types';
 import type { ImageRequest, RenderOptions, ResolvedImage } from './types';
 import type { BoardTasks } from './worker/main';
@@ -15,7 +15,9 @@ import type { BoardTasks } from './worker/main';
 const WORKER_COUNT = 2;
 const MAX_WAITING_JOBS = 100;
 const IMAGE_CONCURRENCY = 2;
-const WRITE_BUFFER_BYTES = 1024 * 1024;
+
+/** The JSON size of the live items. A larger board does not fit in a worker's heap. */
+export const MAX_BOARD_BYTES = 256 * 1024 * 1024;
 
 /** A worker holds all images of a page in memory, so many images get a smaller width each. */
 const MAX_TOTAL_IMAGE_PIXELS = 100_000_000;
@@ -25,12 +27,6 @@ function getMaxImageWidth(imageCount: number): number {
     candidate => imageCount * candidate ** 2 <= MAX_TOTAL_IMAGE_PIXELS,
   );
   return width ?? MIN_PAGE_IMAGE_WIDTH;
-}
-
-function* generateLines(texts: string[]): Generator<string> {
-  for (const text of texts) {
-    yield `${text}\n`;
-  }
 }
 
 /** Renders thumbnails and exports in worker processes, from the draw commands that the app uses. */
@@ -66,8 +62,11 @@ export class BoardRenderer {
     outputPath: string,
   ): Promise<void> {
     const task = { ...options, title: project.name, itemsPath: `${outputPath}.jsonl`, outputPath };
-    const { hasDocuments } = await this.writeItemsFile(project.id, task.itemsPath);
-    const imageRequests = hasDocuments ? await this.workers.runTask('listBoardImages', task) : [];
+    await this.writeItemsFile(project.id, task.itemsPath);
+    const imageRequests = await this.workers.runTask('renderBoardOrListImages', task);
+    if (imageRequests.length === 0) {
+      return;
+    }
     const maxWidth = getMaxImageWidth(imageRequests.length);
     const images = await pLimit(IMAGE_CONCURRENCY).map(imageRequests, request =>
       this.resolveImage(project.id, {
@@ -83,16 +82,16 @@ export class BoardRenderer {
   }
 
   /** Sending the items to the worker as one message would block the event loop. */
-  private async writeItemsFile(
-    projectId: string,
-    itemsPath: string,
-  ): Promise<{ hasDocuments: boolean }> {
-    const itemJsons = await this.context.store.items.listLiveJson(projectId);
-    await pipeline(
-      generateLines(itemJsons),
-      createWriteStream(itemsPath, { highWaterMark: WRITE_BUFFER_BYTES }),
-    );
-    return { hasDocuments: itemJsons.some(json => json.includes('"assetId"')) };
+  private async writeItemsFile(projectId: string, itemsPath: string): Promise<void> {
+    let byteCount = 0;
+    await writeFile(itemsPath, '');
+    await this.context.store.items.scanLiveJson(projectId, async itemsJson => {
+      byteCount += itemsJson.reduce((sum, json) => sum + Buffer.byteLength(json), 0);
+      if (byteCount > MAX_BOARD_BYTES) {
+        throw new HttpError('too_large', `items exceed MAX_BOARD_BYTES ${MAX_BOARD_BYTES}`);
+      }
+      await appendFile(itemsPath, itemsJson.map(json => `${json}\n`).join(''));
+    });
   }
 
   /** Resolves with null for an asset that is missing, belongs to another project or cannot be converted. */

@@ -1,8 +1,8 @@
 import workerpool from 'workerpool';
 import { registerFonts } from './paintCommands';
-import { listBoardImages, renderBoard } from './renderBoard';
+import { renderBoard, renderBoardOrListImages } from './renderBoard';
 
-const BOARD_TASKS = { listBoardImages, renderBoard };
+const BOARD_TASKS = { renderBoard, renderBoardOrListImages };
 export type BoardTasks = typeof BOARD_TASKS;
 
 registerFonts();

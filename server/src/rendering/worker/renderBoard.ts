@@ -5,6 +5,7 @@ import { drawItems } from '@inkhall/core/drawing/drawItems';
 import type { DrawOptions } from '@inkhall/core/drawing/types';
 import type { Size } from '@inkhall/core/geometry/types';
 import type { DocumentItem } from '@inkhall/core/protocol/boardItems';
+import { comparePaintOrder } from '@inkhall/core/scene/paintOrder';
 import { PDFDocument, createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 import sharp from 'sharp';
 import type { ImageRequest, RenderTask, ResolvedImage } from '../types';
@@ -14,6 +15,10 @@ import { loadScene } from './loadScene';
 import { paintCommands } from './paintCommands';
 
 const PDF_IMAGE_QUALITY = 90;
+/** The default level 6 takes 70% longer to save 3% of the bytes. */
+const PNG_COMPRESSION_LEVEL = 4;
+/** The path data of a whole board would take more memory than its items. */
+const ITEMS_PER_PAINT_STEP = 200;
 
 type PageReference = Pick<DocumentItem['content'], 'assetId' | 'pageNumber'>;
 
@@ -40,12 +45,22 @@ async function loadBoard(
   };
 }
 
-function paintPage(context: SKRSContext2D, page: BoardPage, options: DrawOptions): Promise<void> {
+async function paintPage(
+  context: SKRSContext2D,
+  page: BoardPage,
+  options: DrawOptions,
+): Promise<void> {
   const { width, height } = getOutputSize(page);
   context.fillStyle = THEME_COLORS[options.colorScheme].canvasBackground;
   context.fillRect(0, 0, width, height);
   context.scale(page.outputScale, page.outputScale);
-  return paintCommands(context, drawItems(page.items, page.surface, options));
+  const items = page.items.toSorted(comparePaintOrder);
+  for (let startIndex = 0; startIndex < items.length; startIndex += ITEMS_PER_PAINT_STEP) {
+    const stepItems = items.slice(startIndex, startIndex + ITEMS_PER_PAINT_STEP);
+    await paintCommands(context, drawItems(stepItems, page.surface, options));
+    // Skia's paths and images are freed only between turns of the event loop.
+    await setImmediate();
+  }
 }
 
 async function writePng(outputPath: string, page: BoardPage, options: DrawOptions): Promise<void> {
@@ -55,7 +70,7 @@ async function writePng(outputPath: string, page: BoardPage, options: DrawOption
   // sharp's encoder takes half the time of Skia's.
   await sharp(canvas.data(), { raw: { width, height, channels: 4 } })
     .removeAlpha()
-    .png()
+    .png({ compressionLevel: PNG_COMPRESSION_LEVEL })
     .toFile(outputPath);
 }
 
@@ -70,14 +85,27 @@ async function writePdf(task: RenderTask, pages: BoardPage[], options: DrawOptio
     // A page's context is the same class as a canvas's, but its declared type omits `drawImage`.
     await paintPage(pdf.beginPage(width, height) as SKRSContext2D, page, options);
     pdf.endPage();
-    // Skia's paths and images are freed only between turns of the event loop.
-    await setImmediate();
   }
   await writeFile(task.outputPath, pdf.close());
 }
 
-/** Returns each page image that `renderBoard` can show, at the largest width at which it appears. */
-export async function listBoardImages(task: RenderTask): Promise<ImageRequest[]> {
+async function writeOutput(
+  task: RenderTask,
+  pages: BoardPage[],
+  options: DrawOptions,
+): Promise<void> {
+  if (task.format === 'pdf') {
+    await writePdf(task, pages, options);
+  } else if (pages[0]) {
+    await writePng(task.outputPath, pages[0], options);
+  }
+}
+
+/**
+ * Returns each page image that the board shows, at the largest width at which it appears.
+ * When there is none, it also writes `task.outputPath`, which saves loading the board again.
+ */
+export async function renderBoardOrListImages(task: RenderTask): Promise<ImageRequest[]> {
   const requestByKey = new Map<string, ImageRequest>();
   const { pages, drawOptions } = await loadBoard(task, ({ content }, width) => {
     const key = getImageKey(content);
@@ -93,6 +121,9 @@ export async function listBoardImages(task: RenderTask): Promise<ImageRequest[]>
     const documents = items.filter(item => item.type === 'document');
     drawItems(documents, surface, drawOptions);
   }
+  if (requestByKey.size === 0) {
+    await writeOutput(task, pages, drawOptions);
+  }
   return [...requestByKey.values()];
 }
 
@@ -103,9 +134,5 @@ export async function renderBoard(task: RenderTask, images: ResolvedImage[]): Pr
     task,
     ({ content }) => filePathByKey.get(getImageKey(content)) ?? null,
   );
-  if (task.format === 'pdf') {
-    await writePdf(task, pages, drawOptions);
-  } else if (pages[0]) {
-    await writePng(task.outputPath, pages[0], drawOptions);
-  }
+  await writeOutput(task, pages, drawOptions);
 }

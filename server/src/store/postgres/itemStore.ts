@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import type { ItemPageQuery, ItemStore, ProjectSlice, SliceCommit } from '../types';
+import type { ItemPageQuery, ItemStore, PageHandler, ProjectSlice, SliceCommit } from '../types';
 import { matchAnyId } from './matchAnyId';
 import type { Database } from './tables';
+
+const SCAN_PAGE_ITEMS = 250;
 
 async function listChangedJson(
   database: Database,
@@ -24,6 +26,26 @@ async function listChangedJson(
     .orderBy('revision')
     .execute();
   return rows.map(row => row.json);
+}
+
+/** Uses a cursor, because the items of a project can be larger than the memory of this process. */
+function scanLiveJson(
+  database: Database,
+  projectId: string,
+  handlePage: PageHandler,
+): Promise<void> {
+  return database.transaction().execute(async transaction => {
+    await sql`
+      declare live_items no scroll cursor for
+      select json from items where project_id = ${projectId} and not deleted
+    `.execute(transaction);
+    const pageQuery = sql<{ json: string }>`fetch ${sql.lit(SCAN_PAGE_ITEMS)} from live_items`;
+    let page = await pageQuery.execute(transaction);
+    while (page.rows.length > 0) {
+      await handlePage(page.rows.map(row => row.json));
+      page = await pageQuery.execute(transaction);
+    }
+  });
 }
 
 /** One statement, so that the revision, items and receipts come from one snapshot. */
@@ -106,6 +128,7 @@ export function createItemStore(database: Database): ItemStore {
         .execute();
       return rows.map(row => row.json);
     },
+    scanLiveJson: (projectId, handlePage) => scanLiveJson(database, projectId, handlePage),
     readSlice: (projectId, itemIds, opIds) => readSlice(database, projectId, itemIds, opIds),
     commitSlice: (projectId, commit) => commitSlice(database, projectId, commit),
   };
