@@ -78,6 +78,16 @@ describe('presenter', () => {
     expect(screen.getByText('2 of 2')).toBeOnTheScreen();
   });
 
+  test('does not start again by a double tap on Stop', async () => {
+    await renderPresence();
+    await pressButtons('Present');
+
+    fireEvent.press(getButton('Stop'));
+    await pressButtons('Present');
+
+    expect(screen.queryByText('Presenting')).toBeNull();
+  });
+
   test('reorders frames', async () => {
     const { canvas } = await renderPresence({ items: frames });
 

@@ -92,6 +92,10 @@ test('cursors, following and presenting', async ({ openPhone, server }) => {
   await captureScreenshot(phone, 'presence-invitation');
   await phone.tapButton(t('presence:people.button', { count: 5 }));
   await captureScreenshot(phone, 'presence-people');
+  await phone.tapButton(t('common:done'));
+  await phone.tapButton(t('presence:present'));
+  await captureScreenshot(phone, 'presence-already-presenting');
+  await phone.tapButton(t('presence:people.button', { count: 5 }));
   await phone.tapButton(
     t('presence:people.followPerson', { name: TEST_ACCOUNTS.editor.displayName }),
   );
@@ -101,11 +105,11 @@ test('cursors, following and presenting', async ({ openPhone, server }) => {
   stopLaser();
   await phone.tapButton(t('presence:stop'));
   await captureScreenshot(phone, 'presence-resume');
-  await phone.tapButton(t('presence:present'));
-  await captureScreenshot(phone, 'presence-already-presenting');
 
+  await phone.tapButton(t('presence:invitation.resume'));
   priya.sendMessage({ type: 'present_stop' });
-  await phone.getButton(t('presence:follow')).waitFor({ state: 'hidden' });
+  await phone.getButton(t('presence:present')).waitFor();
+  await captureScreenshot(phone, 'presence-presentation-ended');
   await phone.tapButton(t('presence:present'));
   const { presenter } = await priya.waitForMessage('presenter_changed', 2);
   for (const client of [priya, jonas, leo]) {

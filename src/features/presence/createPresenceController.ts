@@ -1,3 +1,4 @@
+import { throttle } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
 import { createEmitter } from '../../shared/utils/emitter';
 import { Following } from './following/Following';
@@ -11,6 +12,8 @@ import { PreviewSender } from './previews/PreviewSender';
 import { RemoteStrokes } from './previews/RemoteStrokes';
 import type { PresenceContext, PresenceDependencies, PresenceMode } from './types';
 
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
 /** The live collaboration of one open project. */
 export interface PresenceController extends PresenceContext {
   mode: StoreApi<PresenceMode>;
@@ -20,6 +23,8 @@ export interface PresenceController extends PresenceContext {
   laserPointer: LaserPointer;
   laserTrails: LaserTrails;
   remoteStrokes: RemoteStrokes;
+  /** Ignores the second tap of a double tap, because Present and Stop replace each other under the finger. */
+  runTopBarAction(action: () => void): void;
   dispose(): void;
 }
 
@@ -88,6 +93,7 @@ export function createPresenceController(dependencies: PresenceDependencies): Pr
     laserPointer: new LaserPointer(canvas, laserTrails, previewSender),
     laserTrails,
     remoteStrokes,
+    runTopBarAction: throttle(action => action(), DOUBLE_TAP_INTERVAL_MS, { edges: ['leading'] }),
     dispose() {
       stopModeTracking();
       stopPenPreviews();

@@ -24,7 +24,7 @@ export function PresentButton({ presence }: PresenceProps): ReactElement | null 
       aria-label={t('present')}
       aria-disabled={!isInRoom}
       accessibilityHint={isInRoom ? undefined : t('notices.presentingUnavailable')}
-      onPress={() => presence.presentation.startPresenting()}
+      onPress={() => presence.runTopBarAction(() => presence.presentation.startPresenting())}
       style={styles.target}
     >
       <View style={[styles.button, !isInRoom && styles.unavailable]}>

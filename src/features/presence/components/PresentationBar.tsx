@@ -37,7 +37,7 @@ function PresentingBar({ presence }: PresenceProps): ReactElement {
       subtitle={
         isResuming ? t('reconnecting') : t('presenting.followers', { count: followerCount })
       }
-      onStop={() => presentation.stopPresenting()}
+      onStop={() => presence.runTopBarAction(() => presentation.stopPresenting())}
     />
   );
 }
@@ -55,7 +55,7 @@ function FollowingBar({ presence, peer }: PresenceProps & { peer: Peer }): React
       leading={<Avatar isInverted displayName={peer.displayName} color={peer.cursorColor} />}
       title={t('following.title', { name: peer.displayName })}
       subtitle={isInRoom ? frameLabel : t('reconnecting')}
-      onStop={() => presence.following.stopFollowing()}
+      onStop={() => presence.runTopBarAction(() => presence.following.stopFollowing())}
     />
   );
 }
