@@ -56,7 +56,7 @@ test.each([
   );
 });
 
-test.each(['black', '#000', 'rgb(10, 10, 10)'])(
+test.each(['Black', '#000', 'rgb(10, 10, 10)'])(
   'a note filled with %s has white text',
   fillColor => {
     const note = buildNote({ style: { fillColor } });
@@ -67,9 +67,12 @@ test.each(['black', '#000', 'rgb(10, 10, 10)'])(
   },
 );
 
-test.each(['primary', '#ff00001'])('ink of the invalid colour %s is black', color => {
-  expect(getThemedInkColor(color, 'light')).toBe(INK_COLORS.black);
-});
+test.each(['primary', 'constructor', '#ff00001'])(
+  'ink of the invalid colour %s is black',
+  color => {
+    expect(getThemedInkColor(color, 'light')).toBe(INK_COLORS.black);
+  },
+);
 
 test('a shape filled with "none" has no fill', () => {
   expect(getShapeFillColor(buildShape({ style: { fillColor: 'none' } }), 'light')).toBeNull();

@@ -1,4 +1,5 @@
-import normalizeColor from '@react-native/normalize-colors';
+import { colord, extend } from 'colord';
+import namesPlugin from 'colord/plugins/names';
 import { DARK_INK_COLORS, INK_COLORS, NOTE_TEXT_COLOR } from '../design/palettes';
 import { THEME_COLORS, type ColorScheme } from '../design/themeColors';
 import { getBoxCenter, isPointInBox } from '../geometry/boxes';
@@ -7,6 +8,8 @@ import type { BoardItem, NoteItem, ShapeItem } from '../protocol/boardItems';
 import { DEFAULT_INK_COLOR, DEFAULT_NOTE_COLOR } from '../scene/itemDefaults';
 import type { ItemWithText } from '../text/itemText';
 import type { DrawOptions } from './types';
+
+extend([namesPlugin]);
 
 type ColorOptions = Pick<DrawOptions, 'scene' | 'colorScheme'>;
 type StoredColor = string | null | undefined;
@@ -23,8 +26,8 @@ function parseColor(color: StoredColor): string | null {
   if (!color || isOpaqueColor(color)) {
     return color || null;
   }
-  const hexDigits = normalizeColor(color)?.toString(16).padStart(8, '0');
-  return hexDigits ? `#${hexDigits.replace(/ff$/, '')}` : null;
+  const parsedColor = colord(color.toLowerCase());
+  return parsedColor.isValid() ? parsedColor.toHex() : null;
 }
 
 export function isOpaqueColor(color: string): boolean {
