@@ -10,6 +10,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Rect, Text } from 'react-native-svg';
+import { getSvgFontProps } from '../../../shared/theme/getSvgFontProps';
 import { makeStyles } from '../../../shared/theme/makeStyles';
 import { useTheme } from '../../../shared/theme/ThemeProvider';
 import { FONT_FAMILIES } from '../../../shared/theme/tokens';
@@ -52,7 +53,7 @@ function Note({ transform, color, text, children }: NoteProps): ReactElement {
           key={line}
           x={10}
           y={23 + lineIndex * NOTE_LINE_HEIGHT}
-          fontFamily={FONT_FAMILIES.medium}
+          {...getSvgFontProps(FONT_FAMILIES.medium)}
           fontSize={13.5}
           fill={NOTE_TEXT_COLOR}
         >
@@ -81,7 +82,7 @@ function Cursor({ transform, color, displayName, labelWidth }: CursorProps): Rea
         x={13 + labelWidth / 2}
         y={32}
         textAnchor="middle"
-        fontFamily={FONT_FAMILIES.semiBold}
+        {...getSvgFontProps(FONT_FAMILIES.semiBold)}
         fontSize={12}
         fill={colors.onSolid}
       >
