@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
-import { Modal, Platform, Text } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Modal, Platform, Text } from 'react-native';
 import { ModalLayer } from '../../src/shared/ui/ModalLayer';
+import { TOAST_DURATION_MS } from '../../src/shared/ui/ToastHost';
 import { createToasts } from '../../src/shared/ui/toasts';
 import { renderWithProviders } from '../support/renderWithProviders';
 
@@ -13,7 +14,10 @@ function buildModal(name, nestedModal) {
   );
 }
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
 
 test('holds a modal back while its sibling is open', () => {
   renderWithProviders([buildModal('First'), buildModal('Second')]);
@@ -65,4 +69,28 @@ test('handles the escape gesture on a view that is not flattened', () => {
 
   const view = screen.UNSAFE_getByProps({ onAccessibilityEscape: onRequestClose });
   expect(view.props.collapsable).toBe(false);
+});
+
+test('does not prolong a toast when a modal opens', () => {
+  jest.useFakeTimers();
+  const toasts = createToasts();
+  toasts.showToast({ message: 'Saved' });
+  renderWithProviders([], { toasts });
+  act(() => jest.advanceTimersByTime(TOAST_DURATION_MS - 1));
+
+  screen.rerender([buildModal('Sheet')]);
+  act(() => jest.advanceTimersByTime(1));
+
+  expect(toasts.state.getState().toast).toBeNull();
+});
+
+test('does not announce a toast again when a modal opens', () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  const toasts = createToasts();
+  toasts.showToast({ message: 'Saved' });
+  renderWithProviders([], { toasts });
+
+  screen.rerender([buildModal('Sheet')]);
+
+  expect(announce).toHaveBeenCalledTimes(1);
 });

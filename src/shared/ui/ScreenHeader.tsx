@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { makeStyles } from '../theme/makeStyles';
 import { CONTROL_HEIGHT } from '../theme/tokens';
 import { Button } from './Button';
@@ -35,9 +35,12 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const styles = useStyles();
   const hasTextAction = leadingAction !== undefined || trailingAction !== undefined;
+  // An enlarged text action does not fit beside a centred title, and would wrap inside a word.
+  const isCentered = useWindowDimensions().fontScale <= 1 || !hasTextAction;
+  const centeredTitleStyle = hasTextAction ? styles.narrowTitle : styles.wideTitle;
   return (
     <View style={styles.header}>
-      <View style={styles.leading}>
+      <View style={[styles.leading, isCentered && styles.fill]}>
         {onBack && (
           <IconButton icon="arrow-back-ios-new" iconSize={20} label={t('back')} onPress={onBack} />
         )}
@@ -51,11 +54,11 @@ export function ScreenHeader({
         align="center"
         numberOfLines={isTitleTruncated ? 1 : 2}
         ellipsizeMode={isTitleTruncated ? 'middle' : 'tail'}
-        style={hasTextAction ? styles.narrowTitle : styles.title}
+        style={[styles.title, isCentered ? centeredTitleStyle : styles.flexibleTitle]}
       >
         {title}
       </Text>
-      <View style={styles.trailing}>
+      <View style={[styles.trailing, isCentered && styles.fill]}>
         {trailingAction ? (
           <Button variant="link" isCompact {...trailingAction} style={styles.trailingButton} />
         ) : (
@@ -66,7 +69,7 @@ export function ScreenHeader({
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, spacing }) => ({
   header: {
     minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',
@@ -74,10 +77,13 @@ const useStyles = makeStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },
-  leading: { flex: 1, alignItems: 'flex-start' },
+  fill: { flex: 1 },
+  leading: { alignItems: 'flex-start' },
   leadingButton: { paddingRight: 0 },
-  title: { maxWidth: '70%' },
+  title: { marginVertical: spacing.xs },
+  flexibleTitle: { flex: 1, marginHorizontal: spacing.sm },
+  wideTitle: { maxWidth: '70%' },
   narrowTitle: { maxWidth: '44%' },
-  trailing: { flex: 1, alignItems: 'flex-end' },
+  trailing: { alignItems: 'flex-end' },
   trailingButton: { paddingLeft: 0 },
 }));

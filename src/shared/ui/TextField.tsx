@@ -129,7 +129,8 @@ const useStyles = makeStyles(({ colors, radii, spacing, typography }) => ({
     borderRadius: radii.md,
     backgroundColor: colors.panelBackground,
   },
-  multilineBox: { flexGrow: 1, flexShrink: 1, flexBasis: MULTILINE_MIN_HEIGHT },
+  // In a ScrollView, Yoga ignores `flexBasis`, and the input would grow with its text.
+  multilineBox: { flexGrow: 1, flexShrink: 1, height: MULTILINE_MIN_HEIGHT },
   focusedBox: { padding: 0, borderWidth: 2, borderColor: colors.primary },
   invalidBox: { padding: 0, borderWidth: 2, borderColor: colors.error },
   icon: { paddingLeft: 12 },

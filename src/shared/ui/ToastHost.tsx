@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { makeStyles } from '../theme/makeStyles';
 import { CONTROL_HEIGHT, MIN_TOUCH_TARGET } from '../theme/tokens';
@@ -15,16 +14,28 @@ import { useToasts, type Toast } from './toasts';
 import { Touchable } from './Touchable';
 import { useTransitionProgress } from './useModalTransition';
 
-const TOAST_DURATION_MS = 4_000;
+export const TOAST_DURATION_MS = 4_000;
 const ACTION_TOAST_DURATION_MS = 8_000;
 
 /** Draws the current toast, unless a modal above this layer draws it. The keyboard moves it to the top edge. */
 export function ToastHost({ edge }: { edge: 'top' | 'bottom' }): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { toast, bottomOffset } = useStore(useToasts().state);
+  const toasts = useToasts();
+  const { toast, bottomOffset } = useStore(toasts.state);
   const isCovered = useIsCoveredByModal();
   const isKeyboardVisible = useIsKeyboardVisible();
+
+  // Runs while covered too, so that a modal which opens or closes does not prolong the toast.
+  useEffect(() => {
+    if (toast === null) {
+      return undefined;
+    }
+    const durationMs = toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
+    const timer = setTimeout(() => toasts.hideToast(toast), durationMs);
+    return () => clearTimeout(timer);
+  }, [toasts, toast]);
+
   if (toast === null || isCovered) {
     return null;
   }
@@ -46,13 +57,6 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
   const progress = useTransitionProgress(true);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const { message, isSuccess, action } = toast;
-  useAnnouncement(message);
-
-  useEffect(() => {
-    const durationMs = toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
-    const timer = setTimeout(() => toasts.hideToast(toast), durationMs);
-    return () => clearTimeout(timer);
-  }, [toasts, toast]);
 
   function handleActionPress(): void {
     toasts.hideToast(toast);
@@ -60,7 +64,7 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
   }
 
   return (
-    <Animated.View style={[styles.toast, fadeStyle]}>
+    <Animated.View style={[styles.toast, !action && styles.inert, fadeStyle]}>
       {/* A toast is dark in both themes. */}
       {isSuccess && <Icon name="check-circle-filled" size={20} fill={THEME_COLORS.dark.success} />}
       <Text role="status" weight="medium" color="onSolid" style={styles.message}>
@@ -98,6 +102,8 @@ const useStyles = makeStyles(({ colors, radii, spacing, floatingShadow }) => ({
     backgroundColor: colors.toastBackground,
     boxShadow: floatingShadow,
   },
+  // A toast may cover the Close button of a modal.
+  inert: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: spacing.sm },
   action: {
     minHeight: MIN_TOUCH_TARGET,

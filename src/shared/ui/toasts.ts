@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import { createRequiredContext } from '../hooks/createRequiredContext';
 
@@ -27,7 +28,10 @@ export function createToasts(): Toasts {
   const state = createStore<ToastState>(() => ({ toast: null, bottomOffset: 0 }));
   return {
     state,
-    showToast: toast => state.setState({ toast }),
+    showToast(toast) {
+      state.setState({ toast });
+      AccessibilityInfo.announceForAccessibility(toast.message);
+    },
     hideToast(toast) {
       if (state.getState().toast === toast) {
         state.setState({ toast: null });
