@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../../shared/theme/makeStyles';
 import { DocumentNotices } from '../../documents/components/DocumentNotices';
@@ -11,8 +11,13 @@ import type { Workspace } from '../openWorkspace';
 export function NoticeColumn({ workspace }: { workspace: Workspace }): ReactElement {
   const styles = useStyles();
   const { left, right } = useSafeAreaInsets();
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    workspace.editor.state.setState({ bannersHeight: layout.y + layout.height });
+  }
+
   return (
-    <View style={[styles.column, { left, right }]}>
+    <View onLayout={handleLayout} style={[styles.column, { left, right }]}>
       <SyncNotices session={workspace.session} />
       <DocumentNotices documents={workspace.documents} />
       <FollowInvitation presence={workspace.presence} />
@@ -25,7 +30,7 @@ const useStyles = makeStyles(({ spacing }) => ({
     position: 'absolute',
     top: 0,
     gap: spacing.xs,
-    padding: spacing.sm,
+    margin: spacing.sm,
     pointerEvents: 'box-none',
   },
 }));

@@ -1,6 +1,6 @@
 import type { IconName } from '@inkhall/core/design/icons';
+import { getNoteColor } from '@inkhall/core/drawing/itemColors';
 import type { FrameItem } from '@inkhall/core/protocol/boardItems';
-import { DEFAULT_NOTE_COLOR } from '@inkhall/core/scene/itemDefaults';
 import { compact } from 'es-toolkit';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,36 +27,33 @@ interface OutlineItemRowProps {
   onOpen: (item: FrameItem | OutlineItem) => void;
 }
 
-export const OutlineItemRow = memo(function OutlineItemRow({
+export const OutlineItemRow = memo(function OutlineItemRowView({
   item,
   canEdit,
   onReveal,
   onOpen,
 }: OutlineItemRowProps): ReactElement {
-  const { t } = useTranslation('workspace');
+  const { t } = useTranslation(['workspace', 'documents']);
   const styles = useStyles();
   const isFrame = item.type === 'frame';
   const isDocument = item.type === 'document';
   const text =
     getOutlineText(item).trim() || t(isFrame ? 'outline.untitledFrame' : 'outline.noText');
+  const pageNumber = isDocument ? item.content.pageNumber : null;
   const authorName = item.type === 'note' ? item.createdByName : null;
+  const detail = pageNumber ? t('documents:viewer.page', { pageNumber }) : authorName;
   const canOpen = isDocument || (canEdit && !item.style.locked);
 
   return (
     <View style={[styles.row, isFrame && styles.frameRow]}>
       <Touchable
-        aria-label={compact([t(`outline.types.${item.type}`), text, authorName]).join(', ')}
+        aria-label={compact([t(`outline.types.${item.type}`), text, detail]).join(', ')}
         accessibilityHint={t('find.revealHint')}
         onPress={() => onReveal(item)}
         style={styles.summary}
       >
         {item.type === 'note' ? (
-          <View
-            style={[
-              styles.noteSwatch,
-              { backgroundColor: item.style.fillColor ?? DEFAULT_NOTE_COLOR },
-            ]}
-          />
+          <View style={[styles.noteSwatch, { backgroundColor: getNoteColor(item) }]} />
         ) : (
           <Icon name={ICONS_BY_TYPE[item.type]} size={22} color="foregroundSubtle" />
         )}
@@ -64,9 +61,9 @@ export const OutlineItemRow = memo(function OutlineItemRow({
           <Text weight={isFrame ? 'semiBold' : 'regular'} numberOfLines={2}>
             {text}
           </Text>
-          {authorName ? (
+          {detail ? (
             <Text variant="footnote" color="foregroundSubtle" numberOfLines={1}>
-              {authorName}
+              {detail}
             </Text>
           ) : null}
         </View>

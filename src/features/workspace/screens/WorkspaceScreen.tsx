@@ -27,7 +27,9 @@ export function WorkspaceScreen({ route, navigation }: RootScreenProps<'Workspac
   }
   return (
     <Screen edges={[]} background="canvasBackground">
-      {startup.status === 'running' && <WorkspaceContent workspace={startup.services} />}
+      {startup.status === 'running' && (
+        <WorkspaceContent key={startup.services.session.projectId} workspace={startup.services} />
+      )}
     </Screen>
   );
 }
