@@ -14,7 +14,7 @@ test('a retrospective runs between two phones', async ({ server, openPhone }) =>
 
   async function getServerItems() {
     const [project] = await server.store.projects.listForMember(owner.id);
-    return (await server.store.items.listLiveJson(project.id)).map(json => JSON.parse(json));
+    return server.listLiveItems(project.id);
   }
   const getNote = async text => (await getServerItems()).find(item => item.content.text === text);
 
