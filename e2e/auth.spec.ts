@@ -20,7 +20,7 @@ test('syncs an offline edit after the session ended and the user signed in again
   await phone.getField('Password').fill(TEST_PASSWORD);
   await phone.getField('Password').press('Enter');
 
-  await expect.poll(() => server.store.items.listLiveJson(project.id)).toHaveLength(1);
+  await expect.poll(() => server.listLiveItems(project.id)).toHaveLength(1);
 });
 
 test.describe('single sign-on', () => {

@@ -47,5 +47,5 @@ test('syncs an offline edit after the user trusts a new key', async ({ openPhone
   await phone.tapButton('Forget key');
   await phone.signIn(TEST_ACCOUNTS.owner);
 
-  await expect.poll(() => server.store.items.listLiveJson(project.id)).toHaveLength(1);
+  await expect.poll(() => server.listLiveItems(project.id)).toHaveLength(1);
 });
