@@ -1,3 +1,4 @@
+import { expandBounds, getPointsBounds } from './bounds';
 import { clampNumber, getDistance, interpolatePoint } from './points';
 import type { Point } from './types';
 
@@ -44,8 +45,16 @@ export function isPolylineNearSegment(
   end: Point,
   maxDistance: number,
 ): boolean {
-  return polyline.some(
-    (point, index) =>
-      getDistanceBetweenSegments(polyline[index - 1] ?? point, point, start, end) <= maxDistance,
-  );
+  const { minX, minY, maxX, maxY } = expandBounds(getPointsBounds([start, end]), maxDistance);
+  return polyline.some((point, index) => {
+    const previousPoint = polyline[index - 1] ?? point;
+    // Most segments fail the comparisons, which cost far less than the distance.
+    return (
+      Math.max(previousPoint.x, point.x) >= minX &&
+      Math.min(previousPoint.x, point.x) <= maxX &&
+      Math.max(previousPoint.y, point.y) >= minY &&
+      Math.min(previousPoint.y, point.y) <= maxY &&
+      getDistanceBetweenSegments(previousPoint, point, start, end) <= maxDistance
+    );
+  });
 }
