@@ -15,8 +15,7 @@ async function seedBoard(
   items: CanvasItem[] = [],
 ): Promise<() => Promise<CanvasItem[]>> {
   const { project } = await server.seedProject({ name: PROJECT_NAME, items });
-  return async () =>
-    (await server.store.items.listLiveJson(project.id)).map(json => JSON.parse(json));
+  return () => server.listLiveItems(project.id);
 }
 
 async function drawStroke(phone: Phone): Promise<void> {

@@ -144,10 +144,13 @@ class ProjectEditor implements Editor {
   private updateAccess(): void {
     const { isReady } = this.canvas.state.getState();
     const canWrite = canWriteProject(this.session.state.getState());
+    this.setCanEdit(isReady && canWrite && !this.isSuspended);
     if (isReady && !canWrite) {
       this.textEditing.reportUnwritableDraft();
     }
-    const canEdit = isReady && canWrite && !this.isSuspended;
+  }
+
+  private setCanEdit(canEdit: boolean): void {
     if (canEdit === this.state.getState().canEdit) {
       return;
     }

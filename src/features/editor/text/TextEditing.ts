@@ -1,7 +1,8 @@
 import { applyPatch } from '@inkhall/core/protocol/applyOp';
 import type { ItemEdit, ItemPatch } from '@inkhall/core/protocol/ops';
 import { getItemText } from '@inkhall/core/text/itemText';
-import type { LostTextReport } from '../../sync/types';
+import { canWriteProject } from '../../sync/canWriteProject';
+import { TEXT_DRAFT_KEY, type LostTextReport } from '../../sync/types';
 import { buildCreateEdit, buildDeleteEdit, buildUpdateEdits } from '../items/itemEdits';
 import { isLockedItem, isSupportedItem } from '../items/itemQueries';
 import type { Editor } from '../types';
@@ -12,8 +13,6 @@ import {
   parseStoredDraft,
   type TextDraft,
 } from './textDraft';
-
-const DRAFT_STORAGE_KEY = 'textDraft';
 
 /** A text item without text would be invisible, so it is deleted or never created. */
 function buildDraftEdits(draft: TextDraft): ItemEdit[] {
@@ -74,14 +73,14 @@ export class TextEditing {
       this.openDraft(draft);
       return false;
     }
-    editor.session.localState.setValue(DRAFT_STORAGE_KEY, null);
+    editor.session.localState.setValue(TEXT_DRAFT_KEY, null);
     editor.selectItems([draft.item.id]);
     return true;
   }
 
   /** Ends editing even when the draft cannot be committed, in which case it stays in storage. */
   endEditing(): void {
-    if (!this.commitDraft()) {
+    if (!canWriteProject(this.editor.session.state.getState()) || !this.commitDraft()) {
       this.closeDraft();
     }
   }
@@ -92,8 +91,7 @@ export class TextEditing {
     if (draft === null) {
       return;
     }
-    this.editor.session.localState.setValue(DRAFT_STORAGE_KEY, null);
-    this.closeDraft();
+    this.editor.session.localState.setValue(TEXT_DRAFT_KEY, null);
     if (draft.text !== draft.initialText) {
       this.reportLostText({ reason: 'readOnly', text: draft.text, item: draft.item });
     }
@@ -126,12 +124,12 @@ export class TextEditing {
   }
 
   private getStoredDraft(): TextDraft | null {
-    return parseStoredDraft(this.editor.session.localState.getValue(DRAFT_STORAGE_KEY));
+    return parseStoredDraft(this.editor.session.localState.getValue(TEXT_DRAFT_KEY));
   }
 
   private saveDraft(textDraft: TextDraft): void {
     this.editor.state.setState({ textDraft });
-    this.editor.session.localState.setValue(DRAFT_STORAGE_KEY, textDraft);
+    this.editor.session.localState.setValue(TEXT_DRAFT_KEY, textDraft);
   }
 
   private closeDraft(): void {
