@@ -2,7 +2,7 @@ import { STATUS_BY_ERROR_CODE } from '@inkhall/core/protocol/errors';
 import { MAX_FEEDBACK_LENGTH, countCodePoints } from '@inkhall/core/protocol/limits';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { getErrorStatus } from '../../../shared/api/ApiError';
 import { useRootNavigation } from '../../../shared/navigation/routes';
 import { makeStyles } from '../../../shared/theme/makeStyles';
@@ -20,6 +20,9 @@ import { DiscardFeedbackGuard } from '../components/DiscardFeedbackGuard';
 import { useFeedbackForm } from '../hooks/useFeedbackForm';
 import { useShareLog } from '../hooks/useShareLog';
 
+/** In points. It leaves the counter and the error visible above the keyboard at 360 x 640. */
+const FIELD_BASE_HEIGHT = 168;
+
 function getFailureReason(error: Error): 'unreachable' | 'rateLimited' | 'other' {
   if (isConnectionError(error)) {
     return 'unreachable';
@@ -30,6 +33,7 @@ function getFailureReason(error: Error): 'unreachable' | 'rateLimited' | 'other'
 export function FeedbackScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const navigation = useRootNavigation();
   const toasts = useToasts();
   const form = useFeedbackForm();
@@ -60,7 +64,7 @@ export function FeedbackScreen(): ReactElement {
           errorMessage={
             isTooLong ? t('feedback.tooLong', { maxLength: MAX_FEEDBACK_LENGTH }) : null
           }
-          style={styles.field}
+          style={[styles.field, { height: FIELD_BASE_HEIGHT * fontScale }]}
         />
         <SwitchRow
           label={t('feedback.attachLog')}
@@ -98,8 +102,7 @@ export function FeedbackScreen(): ReactElement {
 
 const useStyles = makeStyles(({ colors, spacing }) => ({
   content: { flexGrow: 1 },
-  // Without a height, a native input in a ScrollView grows with its text and pushes the counter away.
-  field: { height: 200, flexGrow: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.lg },
+  field: { flexGrow: 1, padding: spacing.md },
   switchRow: {
     borderTopWidth: 1,
     borderBottomWidth: 1,
