@@ -1,13 +1,21 @@
 const LONG_PRESS_DURATION_MS = 400;
 
-/** A browser clicks whatever is under a lifted finger, such as the menu that a long press just opened. A phone does not. */
-export function suppressClickAfterLongPress(): void {
+export function findCanvasTarget({ target }: Event): Element | null {
+  return target instanceof Element ? target.closest('[data-testid="canvas"]') : null;
+}
+
+/**
+ * A browser clicks whatever is under a lifted finger, such as the menu that a long press opened
+ * or the text input that a tap on the canvas opened. A phone does not.
+ */
+export function suppressEmulatedClicks(): void {
   let touchStartMs = 0;
   window.addEventListener('touchstart', event => {
     touchStartMs = event.timeStamp;
   });
   window.addEventListener('touchend', event => {
-    if (event.cancelable && event.timeStamp - touchStartMs >= LONG_PRESS_DURATION_MS) {
+    const isLongPress = event.timeStamp - touchStartMs >= LONG_PRESS_DURATION_MS;
+    if (event.cancelable && (isLongPress || findCanvasTarget(event) !== null)) {
       event.preventDefault();
     }
   });

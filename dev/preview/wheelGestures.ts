@@ -1,3 +1,5 @@
+import { findCanvasTarget } from './phoneInput';
+
 const POINTER_IDS = [1001, 1002];
 const INITIAL_POINTER_OFFSET = 40;
 const ZOOM_PER_WHEEL_PIXEL = 0.004;
@@ -44,8 +46,7 @@ export function enableWheelGestures(): void {
   let endTimer: number | undefined;
 
   function handleWheel(event: WheelEvent): void {
-    const target =
-      event.target instanceof Element ? event.target.closest('[data-testid="canvas"]') : null;
+    const target = findCanvasTarget(event);
     if (target === null) {
       return;
     }

@@ -19,6 +19,7 @@ html,
 body,
 #root {
   height: 100%;
+  overscroll-behavior: none;
 }
 
 body {
@@ -32,8 +33,8 @@ body {
   display: flex;
 }
 
-input,
-textarea {
+/* A phone draws no focus ring, whereas the browser focuses each modal that opens. */
+:focus {
   outline: none;
 }
 

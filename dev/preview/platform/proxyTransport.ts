@@ -63,6 +63,13 @@ function openSocket(target: ProxyTarget, listener: SocketListener): SocketConnec
   const subscription = new AbortController();
   const { signal } = subscription;
 
+  // The browser logs an error for each message sent between the close frame and the close event.
+  function sendText(text: string): void {
+    if (socket.readyState < WebSocket.CLOSING) {
+      socket.send(text);
+    }
+  }
+
   function closeSocket(): void {
     subscription.abort();
     if (socket.readyState === WebSocket.CONNECTING) {
@@ -85,7 +92,7 @@ function openSocket(target: ProxyTarget, listener: SocketListener): SocketConnec
   socket.addEventListener('close', ({ code }) => reportClose(code), { signal });
   // The browser's offline mode leaves sockets open, and airplane mode does not.
   window.addEventListener('offline', () => reportClose(ABNORMAL_CLOSE_CODE), { signal });
-  return { send: text => socket.send(text), close: closeSocket };
+  return { send: sendText, close: closeSocket };
 }
 
 export function createProxyTransport(fileStorage: BlobFileStorage): PinnedTransport {
