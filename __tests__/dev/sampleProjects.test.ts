@@ -18,8 +18,8 @@ async function findRetro(user) {
   return projects.find(project => project.name === 'Sprint 24 retro');
 }
 
-async function readItems(project) {
-  return (await server.store.items.listLiveJson(project.id)).map(json => JSON.parse(json));
+function readItems(project) {
+  return server.listLiveItems(project.id);
 }
 
 test.each(['owner', 'editor', 'viewer'])(
