@@ -69,8 +69,7 @@ test('a stroke lies above a page that was added to the board', async ({ server, 
   await phone.tapButton('Pen');
   await phone.touchscreen.dragFinger({ x: 120, y: 300 }, { x: 260, y: 340 });
 
-  const listItems = async () =>
-    (await server.store.items.listLiveJson(project.id)).map(json => JSON.parse(json));
+  const listItems = () => server.listLiveItems(project.id);
   await expect.poll(listItems).toMatchObject([
     { z: 0, type: 'document' },
     { z: 1, content: { pageNumber: 1 }, style: { locked: true } },

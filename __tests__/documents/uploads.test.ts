@@ -3,6 +3,7 @@ import { TEST_ACCOUNTS } from '../../dev/server/testAccounts';
 import { removeAccountFiles } from '../../src/features/documents/documentService';
 import { buildCreateEdit, buildNote } from '../support/factories';
 import { waitUntil } from '../support/waitUntil';
+import { waitUntilFlushed } from '../sync/waitForState';
 import { buildDocx } from './fixtures/officeFiles';
 import { PORTRAIT_PAGE, buildPdf } from './fixtures/pdfFiles';
 import { openTestDocuments } from './openTestDocuments';
@@ -92,8 +93,8 @@ test('syncs later edits while the upload is running', async () => {
 
   phone.editor.applyEdits([buildCreateEdit(buildNote())]);
 
-  await waitUntil(() => phone.syncEngine.countPendingOps() === 0);
-  expect(await server.store.items.listLiveJson(project.id)).toHaveLength(2);
+  await waitUntilFlushed(phone.syncEngine);
+  expect(await server.listLiveItems(project.id)).toHaveLength(2);
 });
 
 test('finishes an upload after its project is closed', async () => {
@@ -103,6 +104,20 @@ test('finishes an upload after its project is closed', async () => {
   server.faults.clearRules();
 
   const item = await (await openSecondPhone()).waitForUploadState(id, 'done');
+  expect(item.content.pageCount).toBe(2);
+});
+
+test('records at the next start an upload that ended while its item was not cached', async () => {
+  const { id, content } = await startBlockedUpload();
+  await waitUntilFlushed(phone.syncEngine);
+  phone.closeProject();
+  await phone.syncEngine.clearCache();
+  server.faults.clearRules();
+  await waitUntil(() => phone.uploadQueue.getStatus(content.assetId).uploadState === 'done');
+
+  await restartApp();
+
+  const item = await phone.waitForUploadState(id, 'done');
   expect(item.content.pageCount).toBe(2);
 });
 
@@ -164,6 +179,16 @@ test('removes the staged files of a deleted project', async () => {
   await phone.syncEngine.removeProject(project.id);
 
   await waitUntil(async () => (await phone.uploadQueue.listStagedFiles(project.id)).length === 0);
+});
+
+test('removes the cached files of a deleted project', async () => {
+  await phone.insertFile('Plan.pdf', pdf);
+  await waitUntil(async () => (await phone.fileCache.getSizeBytes()) >= pdf.length);
+  phone.closeProject();
+
+  await phone.syncEngine.removeProject(project.id);
+
+  expect(await phone.fileCache.getSizeBytes()).toBe(0);
 });
 
 test("removes an account's staged files with its other files", async () => {

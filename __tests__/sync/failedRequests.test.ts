@@ -13,7 +13,7 @@ import {
   recordSyncStatuses,
   server,
 } from './syncFixture';
-import { waitForState, waitUntilSynced } from './waitForState';
+import { waitForState, waitUntilFlushed, waitUntilSynced } from './waitForState';
 
 test.each([
   [1, 250, 500],
@@ -112,7 +112,7 @@ describe('after 5 failed attempts', () => {
     session.close();
 
     jest.advanceTimersByTime(PAUSED_QUEUE_RETRY_DELAY_MS);
-    await waitUntil(() => phone.engine.countPendingOps() === 0);
+    await waitUntilFlushed(phone.engine);
 
     expect(await remote.readItems()).toEqual([]);
   });
@@ -171,7 +171,7 @@ describe('after a 401', () => {
     await waitUntil(() => phone.getAccount() === null);
 
     await phone.restartApp(TEST_ACCOUNTS.editor);
-    await waitUntil(() => phone.engine.countPendingOps() === 0);
+    await waitUntilFlushed(phone.engine);
 
     expect(await remote.readItems()).toEqual([]);
   });

@@ -35,8 +35,8 @@ async function signInAgain() {
 }
 
 async function readServerText() {
-  const [itemJson] = await server.store.items.listLiveJson(project.id);
-  return JSON.parse(itemJson).content.text;
+  const [note] = await server.listLiveItems(project.id);
+  return note.content.text;
 }
 
 test('sends a text draft that the end of the session interrupted', async () => {

@@ -12,7 +12,7 @@ import {
   recordSyncStatuses,
   server,
 } from './syncFixture';
-import { waitForState, waitUntilSynced } from './waitForState';
+import { waitForState, waitUntilFlushed, waitUntilSynced } from './waitForState';
 
 function buildCreateEdits(count, overrides = {}) {
   return range(count).map(() => buildCreateEdit(buildNote(overrides)));
@@ -22,7 +22,7 @@ test('stores the confirmed item and removes the op when the server accepts it', 
   const { phone, session, remote, note } = await openSyncedProject();
   session.submitEdits([buildUpdateEdit(note, { x: 40 })]);
   session.close();
-  await waitUntil(() => phone.engine.countPendingOps() === 0);
+  await waitUntilFlushed(phone.engine);
 
   phone.setNetwork(false);
   await phone.restartApp();
@@ -122,7 +122,7 @@ test('flushes the queue of a project that is not open after a restart', async ()
   phone.setNetwork(true);
 
   await phone.startApp(TEST_ACCOUNTS.editor);
-  await waitUntil(() => phone.engine.countPendingOps() === 0);
+  await waitUntilFlushed(phone.engine);
 
   expect(await remote.readItems()).toEqual([]);
 });

@@ -5,8 +5,8 @@ import { TABLE_NAMES } from '../../src/shared/database/schema';
 import { buildCreateEdit, buildNote } from '../support/factories';
 import { waitUntil } from '../support/waitUntil';
 import { buildDeleteEdit } from './editFactories';
-import { openSyncedProject, readServerItems, startPhone } from './syncFixture';
-import { waitForState } from './waitForState';
+import { openSyncedProject, server, startPhone } from './syncFixture';
+import { waitForState, waitUntilFlushed } from './waitForState';
 
 async function closeSyncedProject() {
   const project = await openSyncedProject();
@@ -53,9 +53,9 @@ test('creates a project and sends its initial edits', async () => {
   const project = await phone.engine.createProject(randomUUID(), 'Sprint map', [
     buildCreateEdit(note),
   ]);
-  await waitUntil(() => phone.engine.countPendingOps() === 0);
+  await waitUntilFlushed(phone.engine);
 
-  expect(await readServerItems(project.id)).toMatchObject([{ id: note.id }]);
+  expect(await server.listLiveItems(project.id)).toMatchObject([{ id: note.id }]);
 });
 
 test('updates an item of a closed project', async () => {
@@ -63,7 +63,7 @@ test('updates an item of a closed project', async () => {
   await phone.restartApp();
 
   await phone.engine.updateItem(remote.projectId, note.id, { x: 40 });
-  await waitUntil(() => phone.engine.countPendingOps() === 0);
+  await waitUntilFlushed(phone.engine);
 
   expect(await remote.readItems()).toMatchObject([{ x: 40 }]);
 });

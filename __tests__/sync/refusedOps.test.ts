@@ -2,9 +2,9 @@ import { range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { buildCreateEdit, buildNote, buildShape } from '../support/factories';
 import { waitUntil } from '../support/waitUntil';
-import { buildTextEdit, buildUpdateEdit } from './editFactories';
-import { openSyncedProject, readServerItems, server } from './syncFixture';
-import { waitForState, waitUntilSynced } from './waitForState';
+import { buildDeleteEdit, buildTextEdit, buildUpdateEdit } from './editFactories';
+import { openSyncedProject, server } from './syncFixture';
+import { waitForState, waitUntilFlushed, waitUntilSynced } from './waitForState';
 
 const sharedNote = buildNote({ content: { text: 'Shared' } });
 const ownNote = buildNote({ content: { text: 'Own' } });
@@ -29,8 +29,8 @@ describe.each([
 
   async function saveAndReadCopy({ phone, session }) {
     const copy = await session.saveAsNewProject('pendingOps', randomUUID(), 'Copy');
-    await waitUntil(() => phone.engine.countPendingOps() === 0);
-    return readServerItems(copy.id);
+    await waitUntilFlushed(phone.engine);
+    return server.listLiveItems(copy.id);
   }
 
   test('resumes the queue when write access returns', async () => {
@@ -146,6 +146,23 @@ test('marks only the op that a batch response rejects', async () => {
   await waitForState(session, { pendingOpCount: 1, rejectedOpCount: 1 });
 
   expect(await remote.readItems()).toMatchObject([{ id: sharedNote.id }, { id: ownNote.id }]);
+});
+
+test('Retry restores an item whose delete was accepted in the batch that rejected its undo', async () => {
+  const { phone, session, remote, note } = await openSyncedProject();
+  phone.getAccount().httpClient.interceptors.request.use(request => {
+    if (request.url.endsWith('/batch')) {
+      request.data.ops[1].payload = 'invalid';
+    }
+    return request;
+  });
+  session.submitEdits([buildDeleteEdit(note), buildCreateEdit(note)]);
+  await waitForState(session, { pendingOpCount: 1, rejectedOpCount: 1 });
+
+  session.retrySync();
+  await waitForState(session, { pendingOpCount: 0 });
+
+  expect(await remote.readItems()).toMatchObject([{ id: note.id }]);
 });
 
 test('counts the later ops of a rejected create among those that Discard removes', async () => {

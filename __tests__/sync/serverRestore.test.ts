@@ -1,15 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { buildCreateEdit, buildNote } from '../support/factories';
-import { waitUntil } from '../support/waitUntil';
 import { buildDeleteEdit, buildTextEdit, buildUpdateEdit } from './editFactories';
-import {
-  advanceClockUntil,
-  hasSyncStatus,
-  openSyncedProject,
-  readServerItems,
-  server,
-} from './syncFixture';
-import { waitForState, waitUntilSynced } from './waitForState';
+import { advanceClockUntil, hasSyncStatus, openSyncedProject, server } from './syncFixture';
+import { waitForState, waitUntilFlushed, waitUntilSynced } from './waitForState';
 
 const oldNote = buildNote({ content: { text: 'In the backup' } });
 const newNote = buildNote({ content: { text: 'After the backup' } });
@@ -61,18 +54,20 @@ test('stores the items that the reload lacks across a restart and a cleared cach
 });
 
 test('counts recovered items as unsynced edits', async () => {
-  const { phone } = await reconnectAfterRestore();
+  const { phone, remote } = await reconnectAfterRestore();
 
-  expect(phone.engine.countPendingOps()).toBe(1);
+  expect(phone.getListEntry(remote.projectId).pendingOpCount).toBe(1);
 });
 
 test('saves recovered items as a new project, with their queued edits applied', async () => {
   const { phone, session } = await reconnectAfterRestore([buildTextEdit(newNote, 'Typed offline')]);
 
   const copy = await session.saveAsNewProject('recoveredItems', randomUUID(), 'Copy');
-  await waitUntil(() => phone.engine.countPendingOps() === 0);
+  await waitUntilFlushed(phone.engine);
 
-  expect(await readServerItems(copy.id)).toMatchObject([{ content: { text: 'Typed offline' } }]);
+  expect(await server.listLiveItems(copy.id)).toMatchObject([
+    { content: { text: 'Typed offline' } },
+  ]);
 });
 
 test('recovers an item whose delete was undone by an op that is still queued', async () => {
@@ -127,4 +122,13 @@ test('detects the restore of a server without a data epoch by a 409', async () =
 
   expect([...session.getItems()]).toEqual(await remote.readItems());
   expect(session.state.getState().recoveredItemCount).toBe(1);
+});
+
+test('detects the restore of a server without a data epoch by the revision of its room', async () => {
+  server.faults.addRule({ kind: 'overrideCapabilities', overrides: { dataEpoch: null } });
+
+  const { session, remote } = await reconnectAfterRestore();
+  await waitForState(session, { syncStatus: 'synced', isRealtimeConnected: true });
+
+  expect([...session.getItems()]).toEqual(remote.items);
 });

@@ -5,8 +5,7 @@ import { startSyncEngine } from '../../src/features/sync/engine/startSyncEngine'
 import { openLocalDatabase } from '../../src/shared/database/LocalDatabase';
 import { PROJECT_ID, buildNote } from '../support/factories';
 import { createNodePlatform } from '../support/nodePlatform';
-import { waitUntil } from '../support/waitUntil';
-import { readServerItems, server, startPhone } from './syncFixture';
+import { server, startPhone } from './syncFixture';
 import { waitForState, waitUntilSynced } from './waitForState';
 
 // Version 1.0.0 wrote this file. It is never regenerated, because phones hold files like it.
@@ -56,14 +55,14 @@ test('sends its unsynced ops', async () => {
   phone.setNetwork(true);
   await waitUntilSynced(session);
 
-  expect(await readServerItems(PROJECT_ID)).toMatchObject(EXPECTED_ITEMS);
+  expect(await server.listLiveItems(PROJECT_ID)).toMatchObject(EXPECTED_ITEMS);
 });
 
 test('saves its recovered items as a new project', async () => {
   phone.setNetwork(true);
 
   const copy = await session.saveAsNewProject('recoveredItems', randomUUID(), 'Copy');
-  await waitUntil(() => engine.countPendingOps() === 0);
+  await waitUntilSynced(await engine.openProject(copy.id));
 
-  expect(await readServerItems(copy.id)).toMatchObject([{ content: { text: 'Recovered' } }]);
+  expect(await server.listLiveItems(copy.id)).toMatchObject([{ content: { text: 'Recovered' } }]);
 });

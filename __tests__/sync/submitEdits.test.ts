@@ -77,6 +77,16 @@ test('reports the text of a draft that is committed after write access ended', a
   expect(session.state.getState().lostTexts).toMatchObject([{ reason: 'readOnly', text: 'Draft' }]);
 });
 
+test('emits no refusal for text that its own notice explains', async () => {
+  const { session } = await openTestSession({ items: [note], role: 'viewer' });
+  const handleRefusal = jest.fn();
+  session.editRefusals.subscribe(handleRefusal);
+
+  session.submitEdits([buildTextEdit(note, 'Draft')]);
+
+  expect(handleRefusal).not.toHaveBeenCalled();
+});
+
 test('reports the text of an update to a deleted item instead of queueing it', async () => {
   const { session, receiveItems } = await openTestSession({ items: [note] });
   receiveItems([{ ...note, deleted: true }]);

@@ -48,11 +48,6 @@ export async function startPhone() {
   return { phone, disk };
 }
 
-export async function readServerItems(projectId: string): Promise<CanvasItem[]> {
-  const itemsJson = await server.store.items.listLiveJson(projectId);
-  return itemsJson.map(json => JSON.parse(json));
-}
-
 /** Returns the server's side of a new project. */
 export async function seedRemoteProject(seedItems: CanvasItem[] = [buildNote()]) {
   const { project, items } = await server.seedProject({ items: seedItems });
@@ -61,7 +56,7 @@ export async function seedRemoteProject(seedItems: CanvasItem[] = [buildNote()])
   return {
     projectId,
     items,
-    readItems: () => readServerItems(projectId),
+    readItems: () => server.listLiveItems(projectId),
     commitEdits: (...edits: ItemEdit[]) =>
       server.commitEdits(projectId, TEST_ACCOUNTS.owner, edits),
     commitWithoutBroadcast: (...edits: ItemEdit[]) =>

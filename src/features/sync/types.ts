@@ -11,7 +11,7 @@ export interface ProjectListEntry {
   project: Project;
   /** Whether the project's items are on this device. */
   isCached: boolean;
-  /** Includes one for each item that only this device has since a server restore. */
+  /** Also counts each recovered item, each LostText and a stored text draft. */
   pendingOpCount: number;
 }
 
@@ -35,14 +35,15 @@ export interface SyncEngine {
   removeProject(projectId: string): Promise<void>;
   /** Resolves before the items are loaded; `state.loadStatus` follows the load. */
   openProject(projectId: string): Promise<ProjectSession>;
-  /** Queues an update, also in a closed project. Does nothing if the item is not live or the edit is refused. */
-  updateItem(projectId: string, itemId: string, patch: ItemPatch): Promise<void>;
-  /** Returns the sum of `pendingOpCount` over the project list. */
-  countPendingOps(): number;
+  /**
+   * Queues an update, also in a closed project, and resolves to whether the op is on disk.
+   * It queues nothing when the item is deleted or not cached, or when the edit is refused.
+   */
+  updateItem(projectId: string, itemId: string, patch: ItemPatch): Promise<boolean>;
   /** Repeats the local writes that failed. */
   retryLocalWrites(): void;
   getCacheSizeBytes(): Promise<number>;
-  /** Removes the cached items of every project that has no pending op. */
+  /** Removes the cached items of every project that has no unsynced edit. */
   clearCache(): Promise<void>;
   /** Stops all requests and timers, and resolves after outstanding local writes. */
   stop(): Promise<void>;
@@ -111,6 +112,9 @@ export interface EditOptions {
   /** Marks an undo or a redo, whose rebase omits the fields that another user has changed. */
   isUndo?: boolean;
 }
+
+/** The key of the one local value that counts as an unsynced edit. */
+export const TEXT_DRAFT_KEY = 'textDraft';
 
 /** JSON values that belong to one project on this device, such as the camera and a text draft. */
 export interface ProjectLocalState {

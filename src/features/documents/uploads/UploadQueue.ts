@@ -105,8 +105,11 @@ export class UploadQueue {
     this.setStatus(assetId, { uploadState: 'failed', httpStatus: null });
   }
 
-  /** Stores `status`, and writes it to the task's item, where other people see it. */
-  publishStatus({ projectId, itemId, assetId }: UploadTask, status: UploadStatus): Promise<void> {
+  /** Stores `status` and writes it to the task's item. Resolves to whether that op is on disk. */
+  publishStatus(
+    { projectId, itemId, assetId }: UploadTask,
+    status: UploadStatus,
+  ): Promise<boolean> {
     this.setStatus(assetId, status);
     return this.options.syncEngine.updateItem(projectId, itemId, buildUploadPatch(status));
   }
@@ -122,8 +125,9 @@ export class UploadQueue {
       return;
     }
     this.controllerByAssetId.delete(task.assetId);
-    await this.publishStatus(task, status);
-    if (status.uploadState === 'done') {
+    const isPublished = await this.publishStatus(task, status);
+    // While the staged file exists, opening the project completes an item that missed this update.
+    if (isPublished && status.uploadState === 'done') {
       await this.finishUpload(task, status.asset);
     }
   }

@@ -12,7 +12,7 @@ import {
   type ProjectTables,
   type QueuedOp,
 } from '../storage/records';
-import type { EditOptions, LocalWork, ProjectLocalState } from '../types';
+import { TEXT_DRAFT_KEY, type EditOptions, type LocalWork, type ProjectLocalState } from '../types';
 import type { SyncServices } from './syncServices';
 
 interface LocalWorkSnapshot {
@@ -65,6 +65,9 @@ export class LocalProject implements ProjectLocalState {
       this.valuesByKey.set(key, value);
       this.tables.localValues.putRecord(key, { key, value });
     }
+    if (key === TEXT_DRAFT_KEY) {
+      this.replica.record.setState({ hasTextDraft: value !== null });
+    }
   }
 
   queueEdits(edits: ItemEdit[], { isUndo = false }: EditOptions = {}): void {
@@ -74,12 +77,15 @@ export class LocalProject implements ProjectLocalState {
     }
   }
 
-  async updateItem(itemId: string, payload: ItemPatch): Promise<void> {
+  async updateItem(itemId: string, payload: ItemPatch): Promise<boolean> {
     const edits: ItemEdit[] = [{ kind: 'update', itemId, payload }];
     await this.replica.loadItems([itemId]);
-    if (findEditRefusal(this.replica, edits) === null) {
-      this.queueEdits(edits);
+    const isItemLive = this.replica.visibleItems.getItem(itemId) !== undefined;
+    if (this.isStopped || !isItemLive || findEditRefusal(this.replica, edits) !== null) {
+      return false;
     }
+    this.queueEdits(edits);
+    return this.services.database.tryCommitWrites();
   }
 
   countLocalWork(work: LocalWork): number {

@@ -1,8 +1,9 @@
 import type { ProjectRecord } from '../storage/records';
 
-/** A recovered item counts as an edit, because it too exists only on this device. */
+/** Counts the work that exists only on this device. */
 export function countUnsyncedEdits(record: ProjectRecord): number {
-  return record.pendingOpCount + record.recoveredItemCount;
+  const { pendingOpCount, recoveredItemCount, lostTexts, hasTextDraft } = record;
+  return pendingOpCount + recoveredItemCount + lostTexts.length + (hasTextDraft ? 1 : 0);
 }
 
 export function hasCachedItems(record: ProjectRecord): boolean {
@@ -10,19 +11,7 @@ export function hasCachedItems(record: ProjectRecord): boolean {
 }
 
 /** After a restore to `serverDataEpoch`, cached items may be the only copy until a reload has compared them. */
-export function canRemoveCachedItems(
-  record: ProjectRecord,
-  serverDataEpoch: string | null,
-): boolean {
+export function canRemoveLocalData(record: ProjectRecord, serverDataEpoch: string | null): boolean {
   const isReloadDue = record.isReloading || record.dataEpoch !== serverDataEpoch;
-  return record.pendingOpCount === 0 && !(isReloadDue && hasCachedItems(record));
-}
-
-/** Returns whether the project holds no work that exists only on this device. */
-export function canRemoveProject(record: ProjectRecord, serverDataEpoch: string | null): boolean {
-  return (
-    canRemoveCachedItems(record, serverDataEpoch) &&
-    record.recoveredItemCount === 0 &&
-    record.lostTexts.length === 0
-  );
+  return countUnsyncedEdits(record) === 0 && !(isReloadDue && hasCachedItems(record));
 }

@@ -1,6 +1,5 @@
 import type { ItemEdit, ItemPatch } from '@inkhall/core/protocol/ops';
 import type { Project } from '@inkhall/core/protocol/projects';
-import { sumBy } from 'es-toolkit';
 import type { StorageState } from '../../../shared/database/LocalDatabase';
 import { postProject } from '../api/syncApi';
 import { hasDeviceResumed } from '../scheduling/hasDeviceResumed';
@@ -12,12 +11,7 @@ import type { ProjectRecord } from '../storage/records';
 import type { ProjectSession, SyncEngine } from '../types';
 import { LocalProject } from './LocalProject';
 import { ProjectCatalog } from './ProjectCatalog';
-import {
-  canRemoveCachedItems,
-  canRemoveProject,
-  countUnsyncedEdits,
-  hasCachedItems,
-} from './retentionRules';
+import { canRemoveLocalData, hasCachedItems } from './retentionRules';
 import type { SyncServices } from './syncServices';
 
 const STORAGE_RETRY_DELAY_MS = 5_000;
@@ -77,7 +71,7 @@ class AccountSyncEngine implements SyncEngine {
     }
     this.assertRunning();
     const removedProjectIds = this.getClosedRecords()
-      .filter(record => isMissing(record) && canRemoveProject(record, account.getDataEpoch()))
+      .filter(record => isMissing(record) && canRemoveLocalData(record, account.getDataEpoch()))
       .map(record => record.project.id);
     removedProjectIds.forEach(projectId => this.stopProject(projectId));
     this.catalog.saveFetchedList(projects, removedProjectIds);
@@ -126,15 +120,12 @@ class AccountSyncEngine implements SyncEngine {
     return session;
   }
 
-  async updateItem(projectId: string, itemId: string, patch: ItemPatch): Promise<void> {
-    if (this.catalog.hasProject(projectId)) {
-      const project = await this.getLocalProject(projectId);
-      await project.updateItem(itemId, patch);
+  async updateItem(projectId: string, itemId: string, patch: ItemPatch): Promise<boolean> {
+    if (!this.catalog.hasProject(projectId)) {
+      return false;
     }
-  }
-
-  countPendingOps(): number {
-    return sumBy(this.catalog.getAllRecords(), countUnsyncedEdits);
+    const project = await this.getLocalProject(projectId);
+    return project.updateItem(itemId, patch);
   }
 
   retryLocalWrites(): void {
@@ -148,7 +139,7 @@ class AccountSyncEngine implements SyncEngine {
   async clearCache(): Promise<void> {
     const dataEpoch = this.services.account.getDataEpoch();
     const projectIds = this.getClosedRecords()
-      .filter(record => hasCachedItems(record) && canRemoveCachedItems(record, dataEpoch))
+      .filter(record => hasCachedItems(record) && canRemoveLocalData(record, dataEpoch))
       .map(record => record.project.id);
     projectIds.forEach(projectId => this.loadedProjectsById.get(projectId)?.replica.unloadItems());
     this.catalog.removeCachedItems(projectIds);
@@ -195,7 +186,7 @@ class AccountSyncEngine implements SyncEngine {
       return;
     }
     const record = project.replica.record.getState();
-    if (!record.hasAccess && canRemoveProject(record, this.services.account.getDataEpoch())) {
+    if (!record.hasAccess && canRemoveLocalData(record, this.services.account.getDataEpoch())) {
       await this.removeProject(project.projectId);
     } else {
       project.replica.unloadItems();

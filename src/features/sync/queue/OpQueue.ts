@@ -37,6 +37,11 @@ export class OpQueue {
     return this.opsById.has(opId);
   }
 
+  /** Returns the current version of those of `ops` that are still queued. */
+  findOps(ops: QueuedOp[]): QueuedOp[] {
+    return ops.flatMap(op => this.opsById.get(op.id) ?? []);
+  }
+
   getAllOps(): QueuedOp[] {
     return [...this.opsById.values()];
   }

@@ -44,8 +44,8 @@ export function setOpsRejected(
   ops: QueuedOp[],
   isRejected: boolean,
 ): void {
-  const queuedOps = ops.filter(op => replica.queue.hasOp(op.id));
-  queuedOps.forEach(op => replica.queue.putOp({ ...op, isRejected }));
+  // A sent copy lacks the `baseRevision` that an accepted op of the same batch has set since.
+  replica.queue.findOps(ops).forEach(op => replica.queue.putOp({ ...op, isRejected }));
   replica.publishChanges('local');
 }
 

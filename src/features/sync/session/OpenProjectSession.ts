@@ -62,10 +62,10 @@ export class OpenProjectSession implements ProjectSession {
       return 'readOnly';
     }
     const refusal = findEditRefusal(replica, edits);
-    if (refusal === 'readOnly') {
-      replica.addLostTexts(collectRefusedTexts(replica, edits));
-    }
-    if (refusal) {
+    const lostTexts = refusal === 'readOnly' ? collectRefusedTexts(replica, edits) : [];
+    if (lostTexts.length > 0) {
+      replica.addLostTexts(lostTexts);
+    } else if (refusal) {
       this.editRefusals.emit(refusal);
     } else {
       this.project.queueEdits(edits, options);

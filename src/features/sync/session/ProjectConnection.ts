@@ -5,6 +5,7 @@ import { shallow } from 'zustand/shallow';
 import type { DeviceState } from '../../../shared/platform/deviceState';
 import type { LocalProject } from '../engine/LocalProject';
 import type { SyncServices } from '../engine/syncServices';
+import { startReload } from '../replica/serverRestore';
 import { hasDeviceResumed } from '../scheduling/hasDeviceResumed';
 import { Timer } from '../scheduling/Timer';
 import type { ProjectRecord } from '../storage/records';
@@ -24,12 +25,15 @@ export class ProjectConnection {
   private readonly unsubscribeFunctions: (() => void)[];
   /** The epoch that the revisions in socket messages belong to. */
   private socketDataEpoch: string | null = null;
+  /** Unlike the current sync cursor, this record's cannot have overtaken the next `room_joined`. */
+  private recordBeforeJoin: ProjectRecord;
 
   constructor(
     private readonly services: SyncServices,
     private readonly project: LocalProject,
   ) {
     const { replica, sender } = project;
+    this.recordBeforeJoin = replica.record.getState();
     this.socket = new ProjectSocket(services, project.projectId);
     this.puller = new ItemPuller(services, replica, () => this.socket.state.getState().isConnected);
     this.state = createStore(() => this.deriveState());
@@ -68,6 +72,7 @@ export class ProjectConnection {
         this.puller.requestPull();
       }
     } else if (message.type === 'room_joined') {
+      this.detectRestore(message.revision);
       this.handleServerRevision(message.revision, message.dataEpoch ?? dataEpoch);
       this.updateProject(
         message.role === project.role ? project : { ...project, role: message.role },
@@ -76,6 +81,16 @@ export class ProjectConnection {
       this.handleServerRevision(message.revision, message.dataEpoch ?? dataEpoch);
     } else if (message.type === 'project_changed') {
       this.updateProject(message.project);
+    }
+  }
+
+  /** On a server without a data epoch, a `revision` that has decreased is the sign of a restore. */
+  private detectRestore(revision: number): void {
+    const { replica } = this.project;
+    const { dataEpoch, generation, syncCursor } = this.recordBeforeJoin;
+    const isRestoreKnown = generation !== replica.record.getState().generation;
+    if (dataEpoch === null && revision < syncCursor && !isRestoreKnown) {
+      startReload(replica, dataEpoch);
     }
   }
 
@@ -103,6 +118,7 @@ export class ProjectConnection {
 
   private handleSocketChange(state: SocketState, previous: SocketState): void {
     if (previous.isConnected && !state.isConnected) {
+      this.recordBeforeJoin = this.project.replica.record.getState();
       // The response tells a lost connection from lost access, and starts the polling.
       this.puller.requestPull();
     }

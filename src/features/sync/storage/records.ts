@@ -27,6 +27,8 @@ export interface ProjectRecord {
   rejectedOpCount: number;
   recoveredItemCount: number;
   lostTexts: LostText[];
+  /** Whether a local value has TEXT_DRAFT_KEY. */
+  hasTextDraft?: boolean;
 }
 
 /** The ProjectCatalog writes each change of this store to disk. */
