@@ -1,6 +1,9 @@
 import { MAX_SOCKET_FRAMES_PER_SECOND } from '@inkhall/core/protocol/limits';
 import { CONGESTED_BUFFER_BYTES, MAX_BUFFER_BYTES } from '@inkhall/server/realtime/Connection';
-import { MAX_PREVIEW_SENDERS } from '@inkhall/server/realtime/PreviewLimiter';
+import {
+  MAX_PREVIEW_SENDERS,
+  MAX_PREVIEW_WRITES_PER_SECOND,
+} from '@inkhall/server/realtime/PreviewLimiter';
 import { MAX_SOCKETS_PER_USER, RoomRegistry } from '@inkhall/server/realtime/RoomRegistry';
 import { PROJECT_ID, buildNote } from '../../support/factories';
 import { joinMemoryRoom } from './memoryRoom';
@@ -82,6 +85,28 @@ describe('liveness', () => {
     client.close();
 
     expect(joinMemoryRoom(rooms).listMessages('room_joined')).toMatchObject([{ revision: 0 }]);
+  });
+});
+
+describe('in a room of 200', () => {
+  let senders;
+
+  beforeEach(() => {
+    senders = Array.from({ length: 199 }, () => joinMemoryRoom(rooms));
+  });
+
+  test('the previews of two people are relayed', () => {
+    senders.forEach(sender => sender.sendMessage(buildPreviewMessage()));
+
+    expect(client.listMessages('stroke_preview')).toHaveLength(2);
+  });
+
+  test('a burst of previews stops at MAX_PREVIEW_WRITES_PER_SECOND', () => {
+    for (let frameCount = 0; frameCount < MAX_SOCKET_FRAMES_PER_SECOND; frameCount++) {
+      senders[0].sendMessage(buildPreviewMessage());
+    }
+
+    expect(client.listMessages('stroke_preview')).toHaveLength(MAX_PREVIEW_WRITES_PER_SECOND / 200);
   });
 });
 

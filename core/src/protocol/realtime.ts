@@ -11,6 +11,7 @@ const MAX_PRESENCE_EVENTS_PER_SECOND = 15;
 export const MIN_PRESENCE_INTERVAL_MS = Math.ceil(1000 / MAX_PRESENCE_EVENTS_PER_SECOND);
 export const IDLE_PRESENCE_INTERVAL_MS = 4_000;
 export const PRESENCE_TIMEOUT_MS = 10_000;
+export const PREVIEWS_PER_SECOND = 20;
 
 /** Bounds the strings that the server relays to a whole room. */
 const MAX_RELAYED_STRING_LENGTH = 64;

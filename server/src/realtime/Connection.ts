@@ -5,6 +5,7 @@ import type { Role } from '@inkhall/core/protocol/projects';
 import type { ClientMessage, Peer, ServerMessage } from '@inkhall/core/protocol/realtime';
 import type { RawData, WebSocket } from 'ws';
 import { InvalidFrameError, decodeFrame, encodeFrame } from './frames';
+import { TokenBucket } from './TokenBucket';
 
 const CLOSE_CODE_UNSUPPORTED_DATA = 1003;
 const CLOSE_CODE_INVALID_PAYLOAD = 1007;
@@ -46,7 +47,7 @@ export class Connection {
 
   private listener: ConnectionListener | null = null;
   private isAwaitingPong = false;
-  private frameAllowance = MAX_SOCKET_FRAMES_PER_SECOND;
+  private readonly frameBucket = new TokenBucket(MAX_SOCKET_FRAMES_PER_SECOND, MAX_FRAME_BURST);
 
   constructor(
     private readonly socket: WebSocket,
@@ -121,18 +122,10 @@ export class Connection {
     listener?.onClose();
   }
 
-  /** Takes one frame from a token bucket. Returns false when the bucket is empty. */
-  private consumeFrameAllowance(): boolean {
-    const nowMs = performance.now();
-    const refill = ((nowMs - this.lastMessageAtMs) / 1000) * MAX_SOCKET_FRAMES_PER_SECOND;
-    this.frameAllowance = Math.min(this.frameAllowance + refill, MAX_FRAME_BURST) - 1;
-    this.lastMessageAtMs = nowMs;
-    return this.frameAllowance >= 0;
-  }
-
   private handleFrame(data: RawData, isBinary: boolean): void {
     this.isAwaitingPong = false;
-    if (!this.consumeFrameAllowance()) {
+    this.lastMessageAtMs = performance.now();
+    if (!this.frameBucket.takeTokens(1)) {
       this.closeSocket(
         CLOSE_CODE_POLICY_VIOLATION,
         `Frame rate exceeds MAX_SOCKET_FRAMES_PER_SECOND ${MAX_SOCKET_FRAMES_PER_SECOND}`,

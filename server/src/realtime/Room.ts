@@ -130,7 +130,10 @@ export class Room {
   }
 
   private relayPreview(sender: Connection, preview: StrokePreviewMessage): void {
-    if (sender === this.presenter || this.previewLimiter.admitPreview(sender.peer.connectionId)) {
+    if (
+      sender === this.presenter ||
+      this.previewLimiter.admitPreview(sender.peer.connectionId, this.connections.size)
+    ) {
       this.broadcastMessage(
         { ...preview, ...sender.peer },
         other => other !== sender && !other.isCongested,

@@ -1,10 +1,11 @@
 import type { StrokePoint } from '@inkhall/core/protocol/boardItems';
+import { PREVIEWS_PER_SECOND } from '@inkhall/core/protocol/realtime';
 import { round, throttle } from 'es-toolkit';
 import type { DraftStroke } from '../../editor/types';
 import { roundCoordinate } from '../peers/roundCoordinate';
 import type { PresenceDependencies } from '../types';
 
-const PREVIEW_INTERVAL_MS = 50;
+const PREVIEW_INTERVAL_MS = 1000 / PREVIEWS_PER_SECOND;
 /** Keeps a frame far below MAX_SOCKET_FRAME_BYTES. */
 const MAX_POINTS_PER_MESSAGE = 500;
 const PRESSURE_DECIMALS = 2;
