@@ -30,6 +30,19 @@ test('acceptance check 3: Create a project', async ({ openPhone }) => {
   await expect(getProjectRow(phone, 'Sprint map')).toHaveAccessibleName(/^Sprint map, You, /);
 });
 
+test('a double tap on Create project creates one project', async ({ openPhone, server }) => {
+  const phone = await openPhone(TEST_ACCOUNTS.new);
+  const createButton = phone.getButton('Create project');
+  await openNewProjectSheet(phone);
+  await phone.getField('Name').fill('Sprint map');
+  await createButton.tap({ trial: true });
+
+  await phone.touchscreen.doubleTapPoint(await phone.getCenter(createButton));
+  await phone.waitUntilSynced();
+
+  expect(await server.store.projects.listForMember(TEST_ACCOUNTS.new.id)).toHaveLength(1);
+});
+
 test('a thumbnail follows an edit', async ({ openPhone, server }) => {
   const { project } = await server.seedProject({ name: 'Roadmap', items: [buildNote()] });
   const phone = await openPhone(TEST_ACCOUNTS.owner);
