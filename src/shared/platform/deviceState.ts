@@ -9,8 +9,9 @@ export interface DeviceState {
 
 export type DeviceStateStore = StoreApi<DeviceState>;
 
-export const [DeviceStateProvider, useDeviceStateStore] =
+const [DeviceStateProvider, useDeviceStateStore] =
   createRequiredContext<DeviceStateStore>('DeviceState');
+export { DeviceStateProvider };
 
 export function useHasNetwork(): boolean {
   return useStore(useDeviceStateStore(), state => state.hasNetwork);
