@@ -1,13 +1,16 @@
+import { expandBounds, getBoundsSize } from '@inkhall/core/geometry/bounds';
 import { getBoxBounds } from '@inkhall/core/geometry/boxes';
 import type { Size } from '@inkhall/core/geometry/types';
 import type { FrameItem } from '@inkhall/core/protocol/boardItems';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '../../../shared/theme/makeStyles';
 import { SceneThumbnail } from '../../canvas/components/SceneThumbnail';
 import type { CanvasController } from '../../canvas/types';
 
 const PICTURE_INSET = 6;
+/** In world units. It includes the border, and gives a frame of zero size a finite scale. */
+const FRAME_MARGIN = 2;
 
 interface FrameThumbnailProps {
   canvas: CanvasController;
@@ -23,7 +26,13 @@ export function FrameThumbnail({
   isCurrent,
 }: FrameThumbnailProps): ReactElement {
   const styles = useStyles();
-  const bounds = useMemo(() => getBoxBounds(frame), [frame]);
+  const bounds = expandBounds(getBoxBounds(frame), FRAME_MARGIN);
+  // The picture has the frame's proportions, so that it does not show the frame's neighbours.
+  const { width, height } = getBoundsSize(bounds);
+  const scale = Math.min(
+    (size.width - 2 * PICTURE_INSET) / width,
+    (size.height - 2 * PICTURE_INSET) / height,
+  );
 
   return (
     <View aria-hidden style={[styles.card, size, isCurrent && styles.currentCard]}>
@@ -31,8 +40,8 @@ export function FrameThumbnail({
         canvas={canvas}
         scene={canvas.scene}
         bounds={bounds}
-        width={size.width - 2 * PICTURE_INSET}
-        height={size.height - 2 * PICTURE_INSET}
+        width={Math.ceil(width * scale)}
+        height={Math.ceil(height * scale)}
       />
     </View>
   );
