@@ -121,6 +121,15 @@ describe('keepLostText', () => {
     expect(session.state.getState().lostTexts).toEqual([]);
   });
 
+  test('does not hide a neighbouring note', async () => {
+    const { session, lostText, receiveItems } = await openWithLostText();
+    receiveItems([buildNote({ x: 120 })]);
+
+    session.keepLostText(lostText);
+
+    expect([...session.getItems()].at(-1)).toMatchObject({ x: 236, content: { text: 'Theirs' } });
+  });
+
   test('leaves the notice when the note is refused', async () => {
     const { session, lostText, setRole } = await openWithLostText();
     setRole('viewer');

@@ -78,7 +78,7 @@ export class OpenProjectSession implements ProjectSession {
   }
 
   keepLostText(lostText: LostText): void {
-    const edits = [buildLostTextNote(lostText, this.getItems())];
+    const edits = [buildLostTextNote(lostText, [...this.getItems()])];
     const refusal = findEditRefusal(this.project.replica, edits);
     if (refusal) {
       this.editRefusals.emit(refusal);

@@ -9,20 +9,32 @@ const MIN_NOTE_SIZE = 100;
 const NOTE_GAP = 16;
 const ITEM_REFERENCE_KEYS = ['startItemId', 'endItemId'];
 
+/** Returns the first `x` from `startX` at which a square of `size` at `y` hides no note or text. */
+function findVacantX(items: CanvasItem[], startX: number, y: number, size: number): number {
+  const rowItems = items
+    .filter(item => item.type === 'note' || item.type === 'text')
+    .filter(item => item.y < y + size && item.y + item.h > y)
+    .sort((first, second) => first.x - second.x);
+  let x = startX;
+  for (const item of rowItems) {
+    if (item.x < x + size && item.x + item.w > x) {
+      x = item.x + item.w + NOTE_GAP;
+    }
+  }
+  return Math.min(x, MAX_COORDINATE);
+}
+
 /** Returns the edit that adds `lostText` as a note above `items`: beside its item, or where a deleted one was. */
-export function buildLostTextNote(
-  { reason, text, box }: LostText,
-  items: Iterable<CanvasItem>,
-): ItemEdit {
+export function buildLostTextNote({ reason, text, box }: LostText, items: CanvasItem[]): ItemEdit {
   const size = Math.max(Math.min(box.w, box.h), MIN_NOTE_SIZE);
-  const x = reason === 'deleted' ? box.x : Math.min(box.x + box.w + NOTE_GAP, MAX_COORDINATE);
-  const z = [...items].reduce((maxZ, item) => Math.max(maxZ, item.z), 0) + 1;
+  const startX = reason === 'deleted' ? box.x : box.x + box.w + NOTE_GAP;
+  const z = items.reduce((maxZ, item) => Math.max(maxZ, item.z), 0) + 1;
   return {
     kind: 'create',
     itemId: generateId(),
     payload: {
       type: 'note',
-      x,
+      x: findVacantX(items, startX, box.y, size),
       y: box.y,
       w: size,
       h: size,
