@@ -26,8 +26,6 @@ export type PendingOp = Op & { projectId: string; createdAt: string; attempts: n
 
 export const opResponseSchema = z.object({ revision: revisionSchema });
 
-export const conflictResponseSchema = z.object({ item: canvasItemSchema.nullable() });
-
 export const batchResponseSchema = z.object({
   revisions: z.array(revisionSchema),
   rejection: z
@@ -39,4 +37,3 @@ export const batchResponseSchema = z.object({
     })
     .nullish(),
 });
-export type BatchResponse = z.infer<typeof batchResponseSchema>;

@@ -20,8 +20,6 @@ export const projectNameSchema = z
     `name exceeds MAX_PROJECT_NAME_LENGTH ${MAX_PROJECT_NAME_LENGTH}`,
   );
 
-export const projectRequestSchema = z.object({ name: projectNameSchema });
-
 /** A project as one caller sees it: `role` is the caller's. */
 export const projectSchema = z.object({
   id: idSchema,

@@ -24,10 +24,6 @@ export function createItemStore({ projectsById }: MemoryState): ItemStore {
 
   return {
     listChangedJson: async (projectId, query) => selectPage(listItems(projectId), query),
-    listLiveJson: async projectId =>
-      listItems(projectId)
-        .filter(item => !item.deleted)
-        .map(item => item.json),
     scanLiveJson: (projectId, handlePage) =>
       handlePage(
         listItems(projectId)

@@ -8,7 +8,7 @@ import type { Author, BatchResult, OpBatch, OpRejection } from './types';
 import { createRejection } from './validateOps';
 
 /** Updates merge keys, so without this limit an item could grow past what a phone can read. */
-export const MAX_ITEM_BYTES = 2 * MAX_OP_BYTES;
+const MAX_ITEM_BYTES = 2 * MAX_OP_BYTES;
 
 const LIVE_COUNT_DELTA_BY_KIND = { create: 1, update: 0, delete: -1 };
 

@@ -133,8 +133,6 @@ export type PageHandler = (itemsJson: string[]) => Promise<void>;
 export interface ItemStore {
   /** Returns the JSON of the items after `sinceRevision`, tombstones included, by ascending revision. */
   listChangedJson(projectId: string, query: ItemPageQuery): Promise<string[]>;
-  /** Returns the JSON of every item that is not deleted. */
-  listLiveJson(projectId: string): Promise<string[]>;
   /** Passes the JSON of every item that is not deleted, from one snapshot, one page at a time. */
   scanLiveJson(projectId: string, handlePage: PageHandler): Promise<void>;
   /** Returns a consistent snapshot, or undefined when the project is deleted or missing. */

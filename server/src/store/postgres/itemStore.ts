@@ -119,15 +119,6 @@ async function commitSlice(
 export function createItemStore(database: Database): ItemStore {
   return {
     listChangedJson: (projectId, query) => listChangedJson(database, projectId, query),
-    async listLiveJson(projectId) {
-      const rows = await database
-        .selectFrom('items')
-        .select('json')
-        .where('projectId', '=', projectId)
-        .where('deleted', '=', false)
-        .execute();
-      return rows.map(row => row.json);
-    },
     scanLiveJson: (projectId, handlePage) => scanLiveJson(database, projectId, handlePage),
     readSlice: (projectId, itemIds, opIds) => readSlice(database, projectId, itemIds, opIds),
     commitSlice: (projectId, commit) => commitSlice(database, projectId, commit),
