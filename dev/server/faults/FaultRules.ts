@@ -4,7 +4,7 @@ import { z } from 'zod';
 export const FAULTS_PATH = '/dev/faults';
 
 const selectorSchema = z.object({
-  method: z.string().optional(),
+  method: z.string().toUpperCase().optional(),
   /** A substring of the request's path. */
   path: z.string().optional(),
   /** How many requests the rule affects. The default is all of them. */
