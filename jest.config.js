@@ -42,6 +42,7 @@ const sharedOptions = {
 
 module.exports = {
   globalSetup: '<rootDir>/__tests__/support/isolateTemporaryFiles.js',
+  maxWorkers: 2,
   testTimeout: 60_000,
   projects: [
     {

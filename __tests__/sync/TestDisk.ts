@@ -32,9 +32,11 @@ export class TestDisk {
     const processNumber = ++this.processCount;
     const adapter = Object.create(this.adapter);
     adapter.unsafeExecute = (work, callback) => {
-      const commit = () => this.adapter.unsafeExecute(work, callback);
-      const fail = () => callback({ error: new Error('database or disk is full') });
-      return processNumber === this.processCount ? this.onTransaction({ commit, fail }) : fail();
+      const commitTransaction = () => this.adapter.unsafeExecute(work, callback);
+      const failTransaction = () => callback({ error: new Error('database or disk is full') });
+      return processNumber === this.processCount
+        ? this.onTransaction({ commit: commitTransaction, fail: failTransaction })
+        : failTransaction();
     };
     return adapter;
   };

@@ -1,7 +1,7 @@
 // The preview's counterpart of index.js: it hands the browser stand-ins to the app.
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
-import { preserveFocusOnPress, suppressEmulatedClicks } from './phoneInput';
+import { preserveFocusOnPress, suppressBrowserGestures } from './phoneInput';
 import { createPreviewPlatform } from './platform/createPreviewPlatform';
 import { enableWheelGestures } from './wheelGestures';
 
@@ -13,7 +13,7 @@ async function startPreview(): Promise<void> {
     ...[...document.fonts].map(font => font.load()),
   ]);
   enableWheelGestures();
-  suppressEmulatedClicks();
+  suppressBrowserGestures();
   preserveFocusOnPress();
   createRoot(document.getElementById('root') ?? document.body).render(
     <App platform={platform} initialServerAddress={serverAddress} />,

@@ -1,8 +1,8 @@
-const path = require('node:path');
-const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { mergeConfig } = require('@react-native/metro-config');
+const phoneConfig = require('../../metro.config');
 
 /** Selects the web renderer and nothing more. `entry.tsx` hands in every stand-in. */
-module.exports = mergeConfig(getDefaultConfig(path.join(__dirname, '../..')), {
+module.exports = mergeConfig(phoneConfig, {
   resolver: {
     platforms: ['web'],
     resolveRequest: (context, moduleName, platform) =>

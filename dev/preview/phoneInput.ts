@@ -5,17 +5,24 @@ export function findCanvasTarget({ target }: Event): Element | null {
 }
 
 /**
- * A browser clicks whatever is under a lifted finger, such as the menu that a long press opened
- * or the text input that a tap on the canvas opened. A phone does not.
+ * A browser clicks whatever is under a lifted finger, such as the menu that a long press opened,
+ * and drops the tap that follows a fast drag on the canvas. A phone does neither.
  */
-export function suppressEmulatedClicks(): void {
+export function suppressBrowserGestures(): void {
   let touchStartMs = 0;
-  window.addEventListener('touchstart', event => {
-    touchStartMs = event.timeStamp;
-  });
+  window.addEventListener(
+    'touchstart',
+    event => {
+      touchStartMs = event.timeStamp;
+      if (event.cancelable && findCanvasTarget(event) !== null) {
+        event.preventDefault();
+      }
+    },
+    { passive: false },
+  );
   window.addEventListener('touchend', event => {
     const isLongPress = event.timeStamp - touchStartMs >= LONG_PRESS_DURATION_MS;
-    if (event.cancelable && (isLongPress || findCanvasTarget(event) !== null)) {
+    if (event.cancelable && isLongPress) {
       event.preventDefault();
     }
   });
