@@ -4,7 +4,7 @@ import {
   PRESENCE_TIMEOUT_MS,
 } from '@inkhall/core/protocol/realtime';
 import { EVENTS_PER_INTERVAL, MAX_EVENTS_PER_BATCH } from '@inkhall/server/realtime/PresenceQueue';
-import { RoomRegistry } from '@inkhall/server/realtime/RoomRegistry';
+import { MAX_FULL_RATE_ROOMS, RoomRegistry } from '@inkhall/server/realtime/RoomRegistry';
 import { joinMemoryRoom } from './memoryRoom';
 import { PHONE_VIEWPORT, buildPresenceMessage } from './messages';
 
@@ -33,6 +33,17 @@ test('sends the first event in a quiet room without delay', () => {
   joinMemoryRoom(rooms).sendMessage(buildPresenceMessage());
 
   expect(observer.listEvents()).toHaveLength(1);
+});
+
+test('halves the batch rate when twice MAX_FULL_RATE_ROOMS rooms send cursors', () => {
+  const otherRoomClients = Array.from({ length: 2 * MAX_FULL_RATE_ROOMS - 1 }, (_value, index) =>
+    joinMemoryRoom(rooms, { projectId: `project-${index}` }),
+  );
+  const clients = [...otherRoomClients, joinMemoryRoom(rooms)];
+
+  [1, 2, 3, 4, 5].forEach(x => sendCursors(clients, { x }));
+
+  expect(observer.listEvents()).toHaveLength(3);
 });
 
 test('sends only the latest of the events that arrive within one interval', () => {

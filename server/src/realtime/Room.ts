@@ -1,6 +1,5 @@
 import { hasWriteAccess, type Project, type Role } from '@inkhall/core/protocol/projects';
 import {
-  MIN_PRESENCE_INTERVAL_MS,
   PRESENCE_TIMEOUT_MS,
   type ClientMessage,
   type Cursor,
@@ -33,7 +32,12 @@ export class Room {
   constructor(
     private revision: number,
     private readonly dataEpoch: string,
+    private readonly getBatchIntervalMs: () => number,
   ) {}
+
+  get isSendingPresence(): boolean {
+    return this.batchTimer !== null;
+  }
 
   addConnection(connection: Connection): void {
     this.connections.add(connection);
@@ -163,8 +167,7 @@ export class Room {
 
   private queuePresence(sender: Connection, cursor: Cursor): void {
     this.presenceQueue.putCursor(sender, cursor);
-    if (!this.batchTimer) {
-      this.batchTimer = setInterval(() => this.sendDueBatch(), MIN_PRESENCE_INTERVAL_MS);
+    if (!this.isSendingPresence) {
       this.sendDueBatch();
     }
   }
@@ -186,10 +189,10 @@ export class Room {
 
   private sendDueBatch(): void {
     if (!this.presenceQueue.hasUnsentEvents) {
-      clearInterval(this.batchTimer ?? undefined);
       this.batchTimer = null;
       return;
     }
+    this.batchTimer = setTimeout(() => this.sendDueBatch(), this.getBatchIntervalMs());
     const batch = this.presenceQueue.takeDueBatch(this.presenter);
     if (batch) {
       this.broadcastBatch(batch);

@@ -1,11 +1,18 @@
 import type { Role } from '@inkhall/core/protocol/projects';
-import { CLOSE_CODE_ACCESS_LOST, CLOSE_CODE_SESSION_ENDED } from '@inkhall/core/protocol/realtime';
+import {
+  CLOSE_CODE_ACCESS_LOST,
+  CLOSE_CODE_SESSION_ENDED,
+  MIN_PRESENCE_INTERVAL_MS,
+} from '@inkhall/core/protocol/realtime';
 import { CLOSE_CODE_POLICY_VIOLATION, type Connection } from './Connection';
 import type { ItemChanges } from './frames';
 import { Room, type RoomProject } from './Room';
 
 /** Bounds the memory that one account can hold, and leaves room for accounts shared by many devices. */
 export const MAX_SOCKETS_PER_USER = 500;
+
+/** With more rooms sending cursors, each sends less often, so that socket writes do not delay ops. */
+export const MAX_FULL_RATE_ROOMS = 25;
 
 /** The rooms of all projects that have an open socket. The routes call it after they commit. */
 export class RoomRegistry {
@@ -21,7 +28,8 @@ export class RoomRegistry {
       );
       return;
     }
-    const room = this.rooms.get(projectId) ?? new Room(revision, dataEpoch);
+    const room =
+      this.rooms.get(projectId) ?? new Room(revision, dataEpoch, () => this.getBatchIntervalMs());
     this.rooms.set(projectId, room);
     room.advanceRevision(revision);
     room.addConnection(connection);
@@ -89,6 +97,11 @@ export class RoomRegistry {
 
   checkLiveness(): void {
     this.listConnections().forEach(connection => connection.checkLiveness());
+  }
+
+  private getBatchIntervalMs(): number {
+    const sendingRooms = [...this.rooms.values()].filter(room => room.isSendingPresence);
+    return MIN_PRESENCE_INTERVAL_MS * Math.max(sendingRooms.length / MAX_FULL_RATE_ROOMS, 1);
   }
 
   private listMemberConnections(projectId: string, userId: string): Connection[] {
