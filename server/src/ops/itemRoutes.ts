@@ -4,7 +4,8 @@ import type { App } from '../http/types';
 import { projectParamsSchema, requireProjectRole } from '../projects/projectAccess';
 
 const MAX_PAGE_ITEMS = 2_000;
-export const MAX_PAGE_BYTES = 1024 * 1024;
+/** A phone parses a page in one task, which must stay well under 50 ms. */
+export const MAX_PAGE_BYTES = 512 * 1024;
 
 const pageSchema = {
   params: projectParamsSchema,
