@@ -50,7 +50,7 @@ export function HomeTabBar({ state, descriptors, navigation }: BottomTabBarProps
           );
         })}
       </View>
-      <ServerBlockedBanner />
+      <ServerBlockedBanner style={styles.banner} />
       <StorageFailureBanner style={styles.banner} />
     </View>
   );

@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { makeStyles } from '../../../shared/theme/makeStyles';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { Banner } from '../../../shared/ui/Banner';
 import { useConnectionState } from '../hooks/useConnection';
 import { useServerCheck } from '../hooks/useServerCheck';
 
 /** Says why a signed-in app refuses its server, for example after an incompatible upgrade. */
-export function ServerBlockedBanner(): ReactElement | null {
+export function ServerBlockedBanner({
+  style,
+}: {
+  style?: StyleProp<ViewStyle>;
+}): ReactElement | null {
   const { t } = useTranslation(['connection', 'common']);
-  const styles = useStyles();
   const { blockReason } = useConnectionState();
   const { isChecking, startCheck } = useServerCheck();
   if (blockReason === null) {
@@ -20,11 +23,7 @@ export function ServerBlockedBanner(): ReactElement | null {
       icon="error"
       message={t(`failures.${blockReason}`)}
       actions={[{ label: t(isChecking ? 'checking' : 'common:retry'), onPress: startCheck }]}
-      style={styles.banner}
+      style={style}
     />
   );
 }
-
-const useStyles = makeStyles(({ spacing }) => ({
-  banner: { marginHorizontal: spacing.md, marginTop: spacing.sm },
-}));

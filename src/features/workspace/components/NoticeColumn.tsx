@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../../shared/theme/makeStyles';
+import { ServerBlockedBanner } from '../../connection/components/ServerBlockedBanner';
 import { DocumentNotices } from '../../documents/components/DocumentNotices';
 import { FollowInvitation } from '../../presence/components/FollowInvitation';
 import { SyncNotices } from '../../sync/components/SyncNotices';
@@ -18,6 +19,7 @@ export function NoticeColumn({ workspace }: { workspace: Workspace }): ReactElem
 
   return (
     <View onLayout={handleLayout} style={[styles.column, { left, right }]}>
+      <ServerBlockedBanner />
       <SyncNotices session={workspace.session} />
       <DocumentNotices documents={workspace.documents} />
       <FollowInvitation presence={workspace.presence} />
