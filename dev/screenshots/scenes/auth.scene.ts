@@ -22,8 +22,9 @@ test('Sign-in', async ({ openPhone, server }) => {
   await captureScreenshot(phone, 'sign-in-rate-limited');
 
   await phone.tapButton(t('auth:signIn.submit'));
-  await phone.page.getByRole('tablist').waitFor();
+  await phone.getText(t('projects:empty.title')).waitFor();
   await phone.setAirplaneMode(true);
+  await phone.page.getByRole('alert').waitFor();
   await server.faults.endSessions(TEST_ACCOUNTS.new.id);
   await phone.setAirplaneMode(false);
   await phone.getText(t('auth:signIn.sessionExpired')).waitFor();
